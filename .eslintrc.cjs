@@ -35,7 +35,10 @@ module.exports = {
     {
       files: MOBILE_FILES,
       extends: ['@react-native'],
-      parserOptions: { babelOptions: { presets: ['module:@react-native/babel-preset'] } },
+      parserOptions: {
+        requireConfigFile: false,
+        babelOptions: { parserOpts: { plugins: ['jsx'] } },
+      },
     },
     {
       files: ['dev/**/*.js', 'bench/**/*.js', 'server/src/cli/*.js'],

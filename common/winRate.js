@@ -5,7 +5,7 @@ export const countGames = ({ wins, losses }) => wins + losses;
 /** Returns the percentage rounded half up to one decimal place, or null without games. */
 export const calculateWinRate = (totals) => {
   const gameCount = countGames(totals);
-  // Multiply before dividing: 23 / 80 * 1000 is below 287.5 in floating point.
+  // Multiply before dividing: 23 / 80 * 100 is less than 28.75 in floating point.
   return gameCount === 0 ? null : Math.round((totals.wins * 1000) / gameCount) / 10;
 };
 
