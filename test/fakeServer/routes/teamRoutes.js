@@ -1,0 +1,3 @@
+import { TEAMS } from '../../../server/src/features/team/teams.js';
+
+export const teamRoutes = { 'GET /teams': () => ({ body: TEAMS }) };
