@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">버저로그</string>
+</resources>
