@@ -1,0 +1,41 @@
+import { exists, mkdir, unlink } from '@dr.pogodin/react-native-fs';
+import { fileSystem } from '../../../mobile/src/services/fileSystem';
+
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  exists: jest.fn(),
+  mkdir: jest.fn(),
+  unlink: jest.fn(),
+}));
+
+test('makeDirectory excludes the directory from iCloud backup', async () => {
+  await fileSystem.makeDirectory('/documents/photos');
+
+  expect(mkdir).toHaveBeenCalledWith('/documents/photos', { NSURLIsExcludedFromBackupKey: true });
+});
+
+test('deletePath deletes an existing path', async () => {
+  exists.mockResolvedValue(true);
+  unlink.mockResolvedValue();
+
+  await fileSystem.deletePath('/documents/photos/1.jpg');
+
+  expect(unlink).toHaveBeenLastCalledWith('/documents/photos/1.jpg');
+});
+
+test('deletePath resolves for a missing path', async () => {
+  exists.mockResolvedValue(false);
+  unlink.mockRejectedValue(new Error('File does not exist'));
+
+  await expect(fileSystem.deletePath('/documents/photos/2.jpg')).resolves.toBeUndefined();
+});
+
+test('deletePath rejects when an existing path cannot be deleted', async () => {
+  exists.mockResolvedValue(true);
+  unlink.mockRejectedValue(new Error('EACCES'));
+
+  await expect(fileSystem.deletePath('/documents/photos/3.jpg')).rejects.toThrow('EACCES');
+});
+
+test('getFileUri returns a percent-encoded file URI', () => {
+  expect(fileSystem.getFileUri('/app data/1.jpg')).toBe('file:///app%20data/1.jpg');
+});
