@@ -1,3 +1,14 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
+  overrides: [
+    {
+      // Only the phone entry reads build configuration. metro.config.js sets API_URL.
+      test: './index.js',
+      plugins: [['module:react-native-dotenv', { allowlist: ['API_URL'], quiet: true }]],
+    },
+  ],
+  env: {
+    // Omits the Paper components that the app does not import.
+    production: { plugins: ['react-native-paper/babel'] },
+  },
 };

@@ -1,0 +1,33 @@
+// Hermes has no crypto.getRandomValues, so this polyfill must load before uuid.
+import 'react-native-get-random-values';
+import { API_URL } from '@env';
+import { AppRegistry } from 'react-native';
+import App from './App';
+import { name as appName } from './app.json';
+import { createRuntime } from './src/createRuntime';
+import { appearance } from './src/services/appearance';
+import { appState } from './src/services/appState';
+import { clock } from './src/services/clock';
+import { database } from './src/services/database';
+import DatePicker from './src/services/datePicker/DatePicker';
+import { fileSystem } from './src/services/fileSystem';
+import { locale } from './src/services/locale';
+import { createNetwork } from './src/services/network';
+import { photoPicker } from './src/services/photoPicker';
+
+const runtime = createRuntime({
+  apiUrl: API_URL,
+  appearance,
+  appState,
+  clock,
+  database,
+  DatePicker,
+  fileSystem,
+  locale,
+  network: createNetwork(API_URL),
+  photoPicker,
+});
+
+const Root = () => <App runtime={runtime} />;
+
+AppRegistry.registerComponent(appName, () => Root);
