@@ -1,0 +1,30 @@
+import * as attendance from './translations/attendance';
+import * as common from './translations/common';
+import * as fixture from './translations/fixture';
+import * as home from './translations/home';
+import * as records from './translations/records';
+import * as settings from './translations/settings';
+import * as stats from './translations/stats';
+import * as storage from './translations/storage';
+import * as ticket from './translations/ticket';
+
+// Each section exports `en` and `ko` with the same keys; `t('home.title')` reads section `home`.
+const SECTIONS = {
+  attendance,
+  common,
+  fixture,
+  home,
+  records,
+  settings,
+  stats,
+  storage,
+  ticket,
+};
+
+const collectSections = (language) => ({
+  translation: Object.fromEntries(
+    Object.entries(SECTIONS).map(([name, section]) => [name, section[language]]),
+  ),
+});
+
+export const RESOURCES = { en: collectSections('en'), ko: collectSections('ko') };

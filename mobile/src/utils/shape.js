@@ -1,0 +1,20 @@
+// Predicates for JSON from storage and the network. They run on every record at start-up, so they
+// are plain functions; yup validates only forms.
+
+export const isString = (value) => typeof value === 'string';
+
+export const isDateTime = (value) => isString(value) && !Number.isNaN(Date.parse(value));
+
+export const isOneOf = (options) => (value) => options.includes(value);
+
+export const isNullOr = (predicate) => (value) => value === null || predicate(value);
+
+export const isArrayOf = (predicate) => (value) => Array.isArray(value) && value.every(predicate);
+
+export const hasShape = (predicatesByField) => {
+  const fields = Object.keys(predicatesByField);
+  return (value) =>
+    typeof value === 'object' &&
+    value !== null &&
+    fields.every((field) => predicatesByField[field](value[field]));
+};
