@@ -1,0 +1,27 @@
+const toEntries = (type, entities) => entities.map((entity) => [`${type}:${entity.id}`, entity]);
+
+export const createSettingsRepository = (jsonDatabase) => ({
+  writeSettings: (settings) => jsonDatabase.writeEntries([['settings', settings]]),
+});
+
+export const createFixtureRepository = (jsonDatabase) => ({
+  writeLeague: ({ teams, seasonIndex }) =>
+    jsonDatabase.writeEntries([
+      ['teams', teams],
+      ['seasonIndex', seasonIndex],
+    ]),
+
+  writeSchedule: (schedule) =>
+    jsonDatabase.writeEntries([[`schedule:${schedule.season}`, schedule]]),
+});
+
+export const createAttendanceRepository = (jsonDatabase) => ({
+  writeChanges: ({ attendances, companions, foods }) =>
+    jsonDatabase.writeEntries([
+      ...toEntries('attendance', attendances),
+      ...toEntries('companion', companions),
+      ...toEntries('food', foods),
+    ]),
+
+  removeAttendance: (attendanceId) => jsonDatabase.removeKeys([`attendance:${attendanceId}`]),
+});
