@@ -1,0 +1,19 @@
+import { getGameResult } from '@buzzerlog/common/gameResult';
+import { v4 as createUuid } from 'uuid';
+
+/** Returns a record without details. It keeps `fixture` as a snapshot, so it needs no cache. */
+export const buildAttendance = ({ fixture, cheeredTeamId, createdAt }) => ({
+  id: createUuid(),
+  fixtureId: fixture.id,
+  fixture,
+  cheeredTeamId,
+  companionIds: [],
+  foodIds: [],
+  photoPath: null,
+  memo: '',
+  createdAt,
+  updatedAt: createdAt,
+});
+
+export const getAttendanceResult = ({ fixture, cheeredTeamId }) =>
+  getGameResult(fixture, cheeredTeamId);

@@ -1,0 +1,111 @@
+import { normalizeText } from '@buzzerlog/common/text';
+import { getPhotoFilePath } from '../../storage/photoRepository';
+import { queueWrite } from '../../store/queueWrite';
+import { selectFixturesById } from '../fixture/fixtureSelectors';
+import { buildAttendance } from './attendanceModel';
+import { selectAttendances, selectAttendancesByFixtureId } from './attendanceSelectors';
+import {
+  attendanceDeleted,
+  changesSaved,
+  selectAttendance,
+  selectTagsByKind,
+} from './attendanceSlice';
+import { resolveTagNames } from './tags';
+
+/** Writes records and tags in one transaction, then to the store. Call it inside `queueWrite`. */
+export const commitChanges =
+  ({ attendances = [], companions = [], foods = [] }) =>
+  async (dispatch, getState, { attendanceRepository }) => {
+    await attendanceRepository.writeChanges({ attendances, companions, foods });
+    dispatch(changesSaved({ attendances, companions, foods }));
+  };
+
+/**
+ * Creates or updates the one record of `fixture`, and resolves to its id. `details` has
+ * `cheeredTeamId`, `companionNames`, `foodNames`, `memo`, and `photoFilePath`: an absolute path
+ * or null.
+ */
+export const saveAttendance = (fixture, details) =>
+  queueWrite(async (dispatch, getState, { clock, fileSystem, photoRepository }) => {
+    const state = getState();
+    const savedAt = new Date(clock.getNow()).toISOString();
+    const previous =
+      selectAttendancesByFixtureId(state).get(fixture.id) ??
+      buildAttendance({
+        fixture: selectFixturesById(state).get(fixture.id) ?? fixture,
+        createdAt: savedAt,
+      });
+    const tagsByKind = selectTagsByKind(state);
+    const companions = resolveTagNames(details.companionNames, Object.values(tagsByKind.companion));
+    const foods = resolveTagNames(details.foodNames, Object.values(tagsByKind.food));
+
+    const isPhotoChanged =
+      details.photoFilePath !== getPhotoFilePath(fileSystem, previous.photoPath);
+    const copiedPhotoPath =
+      isPhotoChanged && details.photoFilePath !== null
+        ? await photoRepository.copyPhoto(details.photoFilePath)
+        : null;
+
+    const attendance = {
+      ...previous,
+      cheeredTeamId: details.cheeredTeamId,
+      companionIds: companions.ids,
+      foodIds: foods.ids,
+      photoPath: isPhotoChanged ? copiedPhotoPath : previous.photoPath,
+      memo: normalizeText(details.memo),
+      updatedAt: savedAt,
+    };
+    try {
+      await dispatch(
+        commitChanges({
+          attendances: [attendance],
+          companions: companions.createdTags,
+          foods: foods.createdTags,
+        }),
+      );
+    } catch (error) {
+      await photoRepository.discardPhotos([copiedPhotoPath]);
+      throw error;
+    }
+    if (isPhotoChanged) {
+      await photoRepository.discardPhotos([previous.photoPath]);
+    }
+    return attendance.id;
+  });
+
+export const deleteAttendance = (attendanceId) =>
+  queueWrite(async (dispatch, getState, { attendanceRepository, photoRepository }) => {
+    const attendance = selectAttendance(getState(), attendanceId);
+    if (!attendance) {
+      return;
+    }
+    await attendanceRepository.removeAttendance(attendanceId);
+    dispatch(attendanceDeleted(attendanceId));
+    await photoRepository.discardPhotos([attendance.photoPath]);
+  });
+
+// A rebuilt backend can give a stored id to another game, which must not replace the snapshot.
+const isSameGame = (first, second) =>
+  first.date === second.date &&
+  first.homeTeamId === second.homeTeamId &&
+  first.awayTeamId === second.awayTeamId;
+
+/** Copies new and corrected results from the cache into the records. `updatedAt` is unchanged. */
+export const updateFixtureSnapshots = () =>
+  queueWrite(async (dispatch, getState) => {
+    const fixturesById = selectFixturesById(getState());
+    const isOutdated = ({ fixture: snapshot }) => {
+      const fixture = fixturesById.get(snapshot.id);
+      return (
+        fixture !== undefined &&
+        isSameGame(fixture, snapshot) &&
+        JSON.stringify(fixture) !== JSON.stringify(snapshot)
+      );
+    };
+    const attendances = selectAttendances(getState())
+      .filter(isOutdated)
+      .map((attendance) => ({ ...attendance, fixture: fixturesById.get(attendance.fixtureId) }));
+    if (attendances.length > 0) {
+      await dispatch(commitChanges({ attendances }));
+    }
+  });

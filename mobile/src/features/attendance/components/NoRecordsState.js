@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import EmptyState from '../../../components/EmptyState';
+
+const NoRecordsState = () => {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="ticket-outline"
+      title={t('attendance.emptyTitle')}
+      message={t('attendance.emptyMessage')}
+    />
+  );
+};
+
+export default NoRecordsState;

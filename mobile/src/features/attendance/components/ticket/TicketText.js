@@ -1,0 +1,17 @@
+import { Text } from 'react-native';
+import { fonts, ticketColors } from '../../../../theme/theme';
+import { useTicketUnit } from './ticketLayout';
+
+/** Text that scales with the ticket and ignores the system font scale. */
+const TicketText = ({ size, font = 'bold', color = 'text', style, ...textProps }) => {
+  const fontSize = size * useTicketUnit();
+  const textStyle = {
+    fontFamily: fonts[font],
+    fontSize,
+    lineHeight: fontSize * 1.25,
+    color: ticketColors[color],
+  };
+  return <Text allowFontScaling={false} style={[textStyle, style]} {...textProps} />;
+};
+
+export default TicketText;

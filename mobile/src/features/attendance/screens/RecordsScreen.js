@@ -1,0 +1,75 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import IconButton from '../../../components/IconButton';
+import Screen from '../../../components/Screen';
+import TabHeader from '../../../navigation/TabHeader';
+import { selectAttendances } from '../attendanceSelectors';
+import ActiveFilterChips from '../components/ActiveFilterChips';
+import AddGameButton from '../components/AddGameButton';
+import AttendanceList from '../components/AttendanceList';
+import NoRecordsState from '../components/NoRecordsState';
+import RecordFilterSheet from '../components/RecordFilterSheet';
+import ResultTabs from '../components/ResultTabs';
+import { EMPTY_FILTERS, filterAttendances } from '../recordFilters';
+
+const RecordsScreen = () => {
+  const { t } = useTranslation();
+  const attendances = useSelector(selectAttendances);
+  const [filters, setFilters] = useState(EMPTY_FILTERS);
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+
+  const anyResultAttendances = useMemo(
+    () => filterAttendances(attendances, { ...filters, result: null }),
+    [attendances, filters],
+  );
+  const visibleAttendances = useMemo(
+    () => filterAttendances(anyResultAttendances, { ...EMPTY_FILTERS, result: filters.result }),
+    [anyResultAttendances, filters.result],
+  );
+
+  const handleFilterChange = (changes) => setFilters({ ...filters, ...changes });
+
+  const noMatchState = (
+    <EmptyState icon="filter-off-outline" title={t('records.noMatchTitle')}>
+      <Button
+        variant="secondary"
+        label={t('records.clearFilters')}
+        onPress={() => setFilters(EMPTY_FILTERS)}
+      />
+    </EmptyState>
+  );
+
+  return (
+    <Screen footer={<AddGameButton />}>
+      <TabHeader title={t('records.title')}>
+        <IconButton
+          icon="tune-variant"
+          label={t('records.filters')}
+          onPress={() => setIsFilterSheetOpen(true)}
+        />
+      </TabHeader>
+      <ResultTabs
+        attendances={anyResultAttendances}
+        result={filters.result}
+        onChange={(result) => handleFilterChange({ result })}
+      />
+      <AttendanceList
+        attendances={visibleAttendances}
+        header={<ActiveFilterChips filters={filters} onChange={handleFilterChange} />}
+        emptyState={attendances.length === 0 ? <NoRecordsState /> : noMatchState}
+      />
+      {isFilterSheetOpen && (
+        <RecordFilterSheet
+          filters={filters}
+          onChange={handleFilterChange}
+          onClose={() => setIsFilterSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default RecordsScreen;

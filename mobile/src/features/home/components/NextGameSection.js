@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import Card from '../../../components/Card';
+import ListGroup from '../../../components/ListGroup';
+import ListRow from '../../../components/ListRow';
+import LoadingState from '../../../components/LoadingState';
+import LoadFailedState from '../../fixture/components/LoadFailedState';
+import {
+  selectAreSeasonsCached,
+  selectCurrentSeasons,
+  selectNextFixture,
+} from '../../fixture/fixtureSelectors';
+import { selectRefreshError } from '../../fixture/fixtureSlice';
+import { useFixtureRefresh } from '../../fixture/useFixtureRefresh';
+import NextGameCard from './NextGameCard';
+
+const NextGameSection = () => {
+  const { t } = useTranslation();
+  const { isRefreshing, handleRefresh } = useFixtureRefresh();
+  const nextFixture = useSelector(selectNextFixture);
+  const isCached = useSelector((state) =>
+    selectAreSeasonsCached(state, selectCurrentSeasons(state)),
+  );
+  const hasRefreshFailed = useSelector(selectRefreshError) !== null;
+
+  if (nextFixture) {
+    return <NextGameCard fixture={nextFixture} />;
+  }
+  if (isCached) {
+    return (
+      <ListGroup>
+        <ListRow
+          icon="basketball"
+          label={t('home.offSeasonTitle')}
+          description={t('home.offSeasonMessage')}
+        />
+      </ListGroup>
+    );
+  }
+  return (
+    <Card>
+      {hasRefreshFailed ? (
+        <LoadFailedState isRetrying={isRefreshing} onRetry={handleRefresh} />
+      ) : (
+        <LoadingState />
+      )}
+    </Card>
+  );
+};
+
+export default NextGameSection;

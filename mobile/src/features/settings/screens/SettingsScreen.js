@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import Screen from '../../../components/Screen';
+import ScrollContent from '../../../components/ScrollContent';
+import StackHeader from '../../../components/StackHeader';
+import DisplaySettings from '../components/DisplaySettings';
+import MyTeamCard from '../components/MyTeamCard';
+
+const SettingsScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <StackHeader title={t('settings.title')} />
+      <ScrollContent>
+        <MyTeamCard onPress={() => navigation.navigate('MyTeam')} />
+        <DisplaySettings />
+      </ScrollContent>
+    </Screen>
+  );
+};
+
+export default SettingsScreen;

@@ -1,0 +1,45 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import AttendanceFormScreen from '../features/attendance/screens/AttendanceFormScreen';
+import FixturePickerScreen from '../features/attendance/screens/FixturePickerScreen';
+import TicketDetailScreen from '../features/attendance/screens/TicketDetailScreen';
+import MyTeamScreen from '../features/settings/screens/MyTeamScreen';
+import OnboardingScreen from '../features/settings/screens/OnboardingScreen';
+import SettingsScreen from '../features/settings/screens/SettingsScreen';
+import { selectMyTeamId } from '../features/settings/settingsSlice';
+import { useLifecycleEvents } from '../store/useLifecycleEvents';
+import { createNavigationTheme } from '../theme/libraryThemes';
+import { useTheme } from '../theme/ThemeContext';
+import TabNavigator from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+const RootNavigator = () => {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const hasMyTeam = useSelector(selectMyTeamId) !== null;
+  useLifecycleEvents();
+
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {hasMyTeam ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="FixturePicker" component={FixturePickerScreen} />
+            <Stack.Screen name="AttendanceForm" component={AttendanceFormScreen} />
+            <Stack.Screen name="TicketDetail" component={TicketDetailScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="MyTeam" component={MyTeamScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default RootNavigator;

@@ -1,0 +1,27 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import RecordsScreen from '../features/attendance/screens/RecordsScreen';
+import HomeScreen from '../features/home/screens/HomeScreen';
+import StatsScreen from '../features/stats/screens/StatsScreen';
+import TabBar from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+const renderTabBar = (tabBarProps) => <TabBar {...tabBarProps} />;
+
+const TabNavigator = () => {
+  const { t } = useTranslation();
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Home" component={HomeScreen} options={{ title: t('home.title') }} />
+      <Tab.Screen
+        name="Records"
+        component={RecordsScreen}
+        options={{ title: t('records.title') }}
+      />
+      <Tab.Screen name="Stats" component={StatsScreen} options={{ title: t('stats.title') }} />
+    </Tab.Navigator>
+  );
+};
+
+export default TabNavigator;
