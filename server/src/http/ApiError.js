@@ -1,0 +1,9 @@
+/** A refusal that is sent to the client. `code` is a key of HTTP_STATUS_BY_ERROR_CODE. */
+export class ApiError extends Error {
+  name = 'ApiError';
+
+  constructor(code, message) {
+    super(message);
+    this.code = code;
+  }
+}

@@ -1,0 +1,43 @@
+import { HTTP_STATUS_BY_ERROR_CODE } from '@buzzerlog/common/errorCodes';
+import { DatabaseUnavailableError } from '../database/DatabaseUnavailableError.js';
+import { ApiError } from './ApiError.js';
+
+const toApiError = (error, request) => {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  if (error instanceof DatabaseUnavailableError) {
+    return new ApiError('UNAVAILABLE', 'the database is unavailable');
+  }
+  if (error.statusCode === 413) {
+    return new ApiError(
+      'PAYLOAD_TOO_LARGE',
+      `body must be at most ${request.routeOptions.bodyLimit} bytes`,
+    );
+  }
+  // Fastify's own refusals: malformed JSON, an unsupported content type, a failed route schema.
+  if (error.statusCode >= 400 && error.statusCode < 500) {
+    return new ApiError('VALIDATION_FAILED', error.message);
+  }
+  return new ApiError('INTERNAL_ERROR', 'internal server error');
+};
+
+const sendError = (reply, { code, message }) => {
+  reply.code(HTTP_STATUS_BY_ERROR_CODE[code]).send({ error: { code, message } });
+};
+
+export const handleError = (error, request, reply) => {
+  const apiError = toApiError(error, request);
+  if (HTTP_STATUS_BY_ERROR_CODE[apiError.code] >= 500) {
+    request.log.error({ req: request, err: error }, 'request failed');
+  }
+  sendError(reply, apiError);
+};
+
+// Fastify's default messages for the next two cases repeat the URL, which can contain a token.
+
+export const handleNotFound = (request, reply) =>
+  sendError(reply, { code: 'NOT_FOUND', message: 'route not found' });
+
+export const handleMalformedUrl = (error, request, reply) =>
+  sendError(reply, { code: 'VALIDATION_FAILED', message: 'URL is malformed' });

@@ -1,0 +1,35 @@
+import { createHash } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
+
+// Matches `gzip` in Accept-Encoding unless its weight is zero.
+const ACCEPTS_GZIP_PATTERN = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
+
+/** Serializes, compresses and hashes `value` once, for any number of sendSerializedResponse calls. */
+export const serializeResponse = (value, extraHeaders = {}) => {
+  const body = Buffer.from(JSON.stringify(value));
+  const entityTag = `"${createHash('sha256').update(body).digest('base64url')}"`;
+  return {
+    body,
+    gzipBody: gzipSync(body),
+    entityTag,
+    // The ETag is weak because both encodings share it.
+    headers: {
+      etag: `W/${entityTag}`,
+      'cache-control': 'no-cache',
+      vary: 'Accept-Encoding',
+      ...extraHeaders,
+    },
+  };
+};
+
+export const sendSerializedResponse = (request, reply, { body, gzipBody, entityTag, headers }) => {
+  reply.headers(headers);
+  if (request.headers['if-none-match']?.includes(entityTag)) {
+    return reply.code(304).send();
+  }
+  reply.type('application/json; charset=utf-8');
+  if (ACCEPTS_GZIP_PATTERN.test(request.headers['accept-encoding'] ?? '')) {
+    return reply.header('content-encoding', 'gzip').send(gzipBody);
+  }
+  return reply.send(body);
+};
