@@ -1,0 +1,20 @@
+import DataPanel from './DataPanel';
+import NetworkPanel from './NetworkPanel';
+
+// The iframe loads this same page at phone width, where it renders the app alone. The app's window
+// dimensions and modals are then those of the frame.
+const PreviewFrame = ({ config }) => (
+  <main className="preview">
+    <iframe className="phone-frame" title="BuzzerLog" src={window.location.href} />
+    <aside className="side-panel">
+      <header>
+        <h1>BuzzerLog</h1>
+        <p>Browser preview of the phone app</p>
+      </header>
+      <DataPanel isSampleData={config.isSampleData} />
+      <NetworkPanel offlineCookie={config.offlineCookie} />
+    </aside>
+  </main>
+);
+
+export default PreviewFrame;

@@ -1,0 +1,112 @@
+:root {
+  color-scheme: light dark;
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+#status {
+  margin: auto;
+  font-family: system-ui, sans-serif;
+}
+
+.preview {
+  display: flex;
+  flex: 1;
+  align-items: center;
+  justify-content: center;
+  gap: 40px;
+  background: light-dark(#eef0f3, #0d0d0d);
+  color: light-dark(#111111, #ffffff);
+  font:
+    14px/1.5 Pretendard-Regular,
+    sans-serif;
+}
+
+.phone-frame {
+  flex: none;
+  width: 390px;
+  height: min(844px, 100vh - 48px);
+  border: 10px solid light-dark(#111111, #2c2c2e);
+  border-radius: 32px;
+}
+
+.side-panel {
+  display: grid;
+  gap: 12px;
+  width: 260px;
+  max-height: 100vh;
+  overflow-y: auto;
+}
+
+.side-panel h1 {
+  margin: 0;
+  font:
+    24px Pretendard-Bold,
+    sans-serif;
+}
+
+.side-panel h2 {
+  margin: 0;
+  font:
+    15px Pretendard-Bold,
+    sans-serif;
+}
+
+.side-panel p {
+  margin: 4px 0 0;
+  color: light-dark(#5f6368, #a0aab5);
+}
+
+.side-panel section {
+  padding: 16px;
+  border: 1px solid light-dark(#e5e7eb, #393939);
+  border-radius: 16px;
+  background: light-dark(#ffffff, #161616);
+}
+
+.side-panel code {
+  display: block;
+  margin-top: 8px;
+  font-size: 12px;
+}
+
+.side-panel label {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  min-height: 44px;
+  cursor: pointer;
+}
+
+.side-panel [role='switch'] {
+  width: 20px;
+  height: 20px;
+  accent-color: #ffcc00;
+}
+
+/* A wide window that is narrowed keeps the running app and drops the frame. */
+@media (width < 760px) {
+  .phone-frame {
+    width: 100%;
+    height: 100%;
+    border: 0;
+    border-radius: 0;
+  }
+
+  .side-panel {
+    display: none;
+  }
+}

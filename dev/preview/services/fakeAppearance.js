@@ -1,0 +1,5 @@
+export const fakeAppearance = {
+  setColorScheme: (themeMode) => {
+    document.documentElement.style.colorScheme = themeMode === 'system' ? 'light dark' : themeMode;
+  },
+};

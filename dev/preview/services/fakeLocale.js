@@ -1,0 +1,3 @@
+export const fakeLocale = {
+  getLanguage: () => (new Intl.Locale(navigator.language).language === 'ko' ? 'ko' : 'en'),
+};
