@@ -3,6 +3,7 @@ import { buildApp } from './app.js';
 const DRAIN_TIMEOUT_MS = 10_000;
 
 const closeApp = async (app) => {
+  app.log.info('draining requests');
   // Node closes only the connections that are idle now. The others close after their response.
   app.server.keepAliveTimeout = 1;
   const drainTimer = setTimeout(() => app.server.closeAllConnections(), DRAIN_TIMEOUT_MS);

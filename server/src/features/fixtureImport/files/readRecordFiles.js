@@ -40,7 +40,8 @@ const parseJson = (text, filePath) => {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw new ImportError(`${filePath}: the file is not valid JSON: ${error.message}`);
+    const reason = error.message.replace(/\s+/g, ' ');
+    throw new ImportError(`${filePath}: the file is not valid JSON: ${reason}`);
   }
 };
 

@@ -7,8 +7,19 @@ import { toFieldKey } from './fieldNames.js';
 const TEXT_RULE = { minLength: 1, maxLength: 100 };
 // How spreadsheets, R and database exports write a null cell.
 const NULL_TEXT_PATTERN = /^(|-|#?n\/a|na|nan|null|none|\\N)$/i;
-// A spreadsheet's number format writes 1400 as 1,400 or 1400.00.
+// A spreadsheet's number format writes 1400 as 1,400, 1400.00 or 1.400E+03.
 const FORMATTED_INTEGER_PATTERN = /^(\d+|\d{1,3}(?:[,. ]\d{3})+)(?:[.,]0{1,2})?$/;
+const SCIENTIFIC_NUMBER_PATTERN = /^\d\.?(?<fraction>\d*)e\+?(?<exponent>\d+)$/;
+
+const removeNumberFormat = (text) => {
+  const scientificParts = SCIENTIFIC_NUMBER_PATTERN.exec(text)?.groups;
+  if (scientificParts) {
+    // With fewer digits than its exponent, the number may have been rounded: 1E+02 can be 104.
+    const isExact = scientificParts.fraction.length >= Number(scientificParts.exponent);
+    return isExact ? String(Number(text)) : text;
+  }
+  return FORMATTED_INTEGER_PATTERN.exec(text)?.[1].replace(/\D/g, '') ?? text;
+};
 
 /** Reads typed values from one row. A missing or invalid value throws an ImportError. */
 export class RowReader {
@@ -59,8 +70,7 @@ export class RowReader {
 
   /** Reads a code, number or date: lower case, without full-width forms or a number format. */
   readCode(field, expected) {
-    const code = this.readText(field, expected).normalize('NFKC').toLowerCase();
-    return FORMATTED_INTEGER_PATTERN.exec(code)?.[1].replace(/\D/g, '') ?? code;
+    return removeNumberFormat(this.readText(field, expected).normalize('NFKC').toLowerCase());
   }
 
   readMatch(field, pattern, expected) {

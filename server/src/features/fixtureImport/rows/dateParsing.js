@@ -1,4 +1,4 @@
-import { isValidDate } from '@buzzerlog/common/kstDate';
+import { addDays, isValidDate } from '@buzzerlog/common/kstDate';
 import { formatISO } from 'date-fns/formatISO';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
@@ -17,7 +17,10 @@ const LOCALE_FORMATS = [
 ];
 // date-fns reads a two-digit year as the nearest one to this date: 2000 to 2099.
 const REFERENCE_DATE = new Date(2050, 0, 1);
+// A spreadsheet writes a date cell without a date format as the day count since this date.
+const SERIAL_DATE_EPOCH = '1899-12-30';
 
+const SERIAL_DATE_PATTERN = /^\d{5}$/;
 const WEEKDAY_PATTERN = /\(\p{L}+\)|[월화수목금토일]요일|\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*/giu;
 const ORDINAL_SUFFIX_PATTERN = /(?<=\d)(st|nd|rd|th)\b/gi;
 const TIME_PATTERN =
@@ -88,6 +91,9 @@ export const createDateParser = (sourceDateTexts) => {
   );
 
   return (dateText) => {
+    if (SERIAL_DATE_PATTERN.test(dateText)) {
+      return [addDays(SERIAL_DATE_EPOCH, Number(dateText))].filter(isSupportedDate);
+    }
     const normalizedText = normalizeDate(dateText);
     const match = matchYearFirst(normalizedText);
     if (match) {
