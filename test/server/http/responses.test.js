@@ -1,0 +1,50 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createTestDatabase } from '../support/testDatabase.js';
+import { fetchJson, startTestServer } from '../support/testServer.js';
+
+const { database, databaseUrl } = await createTestDatabase();
+
+test('GET /health is ok with a migrated database', async (context) => {
+  const { url } = await startTestServer(context, databaseUrl);
+  assert.deepEqual(await fetchJson(`${url}/health`), { status: 'ok' });
+});
+
+for (const [acceptEncoding, expectedEncoding] of [
+  ['br, gzip', 'gzip'],
+  ['gzip;q=0.5', 'gzip'],
+  ['gzip;q=0', null],
+  ['identity', null],
+]) {
+  test(`Accept-Encoding "${acceptEncoding}" gives Content-Encoding ${expectedEncoding}`, async (context) => {
+    const { url } = await startTestServer(context, databaseUrl);
+    const response = await fetch(`${url}/fixtures?season=2026-27`, {
+      headers: { 'accept-encoding': acceptEncoding },
+    });
+    assert.equal(response.headers.get('content-encoding'), expectedEncoding);
+  });
+}
+
+for (const path of ['/fixtures?season=2026-27', '/fixtures', '/unknown']) {
+  test(`GET ${path} has the security headers`, async (context) => {
+    const { url } = await startTestServer(context, databaseUrl);
+    assert.equal((await fetch(url + path)).headers.get('x-content-type-options'), 'nosniff');
+  });
+}
+
+test('the refusal of a malformed URL does not repeat it', async (context) => {
+  const { url } = await startTestServer(context, databaseUrl);
+  assert.deepEqual(await fetchJson(`${url}/secret-%zz`), {
+    error: { code: 'VALIDATION_FAILED', message: 'URL is malformed' },
+  });
+});
+
+test('a failed statement discloses no SQL in the response or the log', async (context) => {
+  const { url, logLines } = await startTestServer(context, databaseUrl);
+  await database.query('ALTER TABLE seasons RENAME updated_at TO renamed');
+  context.after(() => database.query('ALTER TABLE seasons RENAME renamed TO updated_at'));
+  assert.deepEqual(await fetchJson(`${url}/seasons`), {
+    error: { code: 'INTERNAL_ERROR', message: 'internal server error' },
+  });
+  assert.doesNotMatch(logLines.join(''), /updated_at/);
+});

@@ -1,0 +1,41 @@
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+import { pipeline } from 'node:stream';
+
+const DEFAULT_POSTGRES_PORT = 5432;
+
+/**
+ * Starts a loopback TCP proxy to the test database. `setMode` takes `forward`, `reset` (drop every
+ * connection) or `stall` (keep connections open and forward nothing).
+ */
+export const startDatabaseProxy = async (context, databaseUrl) => {
+  const { hostname, port } = new URL(databaseUrl);
+  const sockets = new Set();
+  let mode = 'forward';
+
+  const server = createServer((socket) => {
+    sockets.add(socket);
+    socket.on('error', () => socket.destroy());
+    if (mode === 'reset') {
+      socket.destroy();
+    } else if (mode === 'forward') {
+      pipeline(socket, connect(Number(port || DEFAULT_POSTGRES_PORT), hostname), socket, () =>
+        socket.destroy(),
+      );
+    }
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+
+  const setMode = (newMode) => {
+    mode = newMode;
+    sockets.forEach((socket) => (mode === 'stall' ? socket.unpipe() : socket.destroy()));
+  };
+  context.after(() => {
+    setMode('reset');
+    server.close();
+  });
+
+  const proxyUrl = new URL(databaseUrl);
+  proxyUrl.host = `127.0.0.1:${server.address().port}`;
+  return { databaseUrl: proxyUrl.href, setMode };
+};
