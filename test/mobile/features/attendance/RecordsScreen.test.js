@@ -1,0 +1,70 @@
+import { screen } from '@testing-library/react-native';
+import { launchApp } from '../../support/renderApp';
+import { buildFixture, buildStoredAttendance, HOME_LOSS } from '../../support/testData';
+import { openTab, pressButton, pressControl } from '../../support/userActions';
+
+const ATTENDANCES = [
+  buildStoredAttendance(buildFixture({ date: '2026-11-01', homeTeamId: 'db', awayTeamId: 'jkj' })),
+  buildStoredAttendance(buildFixture({ date: '2026-12-31' })),
+  buildStoredAttendance(buildFixture({ date: '2026-02-03', ...HOME_LOSS })),
+];
+
+const launchRecords = async (attendances = ATTENDANCES) => {
+  await launchApp({ attendances });
+  await openTab('Records');
+};
+
+const applyFilter = async (optionName) => {
+  await pressButton('Filters');
+  await pressControl('radio', optionName);
+  await pressButton('Done');
+};
+
+const getRowDates = () => screen.getAllByText(/^\d+\.\d+$/).map((text) => text.props.children);
+
+test('Records is newest first by tip-off', async () => {
+  await launchRecords();
+
+  expect(getRowDates()).toEqual(['12.31', '11.1', '2.3']);
+});
+
+test('the result filter keeps losses', async () => {
+  await launchRecords();
+
+  await openTab('Losses 2');
+
+  expect(getRowDates()).toEqual(['11.1', '2.3']);
+});
+
+test('the season filter keeps that season', async () => {
+  await launchRecords();
+
+  await applyFilter('2025-26');
+
+  expect(getRowDates()).toEqual(['2.3']);
+});
+
+test('the arena filter keeps that arena', async () => {
+  await launchRecords();
+
+  await applyFilter('Wonju DB Promy Arena');
+
+  expect(getRowDates()).toEqual(['11.1']);
+});
+
+test('filters that match nothing can be cleared', async () => {
+  await launchRecords();
+  await applyFilter('2025-26');
+  await openTab('Wins 0');
+
+  await pressButton('Clear filters');
+
+  expect(getRowDates()).toEqual(['12.31', '11.1', '2.3']);
+});
+
+test('empty Records offers Add game', async () => {
+  await launchRecords([]);
+
+  expect(screen.getByText('No games logged yet')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Add game' })).toBeVisible();
+});

@@ -1,0 +1,18 @@
+import { createFakeClock } from './fakeClock';
+import { createFakeDatabase } from './fakeDatabase';
+import FakeDatePicker from './FakeDatePicker';
+import { createFakeEventSource } from './fakeEventSource';
+import { createFakeFileSystem } from './fakeFileSystem';
+
+export const createFakeServices = ({ apiUrl, language, now }) => ({
+  apiUrl,
+  appearance: { setColorScheme: jest.fn() },
+  appState: createFakeEventSource(),
+  clock: createFakeClock(now),
+  database: createFakeDatabase(),
+  DatePicker: FakeDatePicker,
+  fileSystem: createFakeFileSystem(),
+  locale: { getLanguage: () => language },
+  network: createFakeEventSource(),
+  photoPicker: { pickPhoto: jest.fn(async () => null) },
+});
