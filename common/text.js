@@ -1,4 +1,6 @@
 export const NAME_RULE = { minLength: 1, maxLength: 20 };
+export const NICKNAME_RULE = { minLength: 2, maxLength: 12 };
+export const SEAT_RULE = { minLength: 0, maxLength: 20 };
 export const MEMO_RULE = { minLength: 0, maxLength: 200, isMultiline: true };
 
 // Control characters, unpaired surrogates, line separators and bidirectional overrides.
