@@ -20,6 +20,8 @@ export const buildApp = (config, { logStream } = {}) => {
     frameworkErrors: handleMalformedUrl,
     logger: { level: config.logLevel, serializers: LOG_SERIALIZERS, stream: logStream },
     logController: new LogController({ disableRequestLogging: true }),
+    // Only failures are logged, one line each, so requests need no logger of their own.
+    childLoggerFactory: (logger) => logger,
     // A request that arrives on an open connection during shutdown is still answered.
     return503OnClosing: false,
   });

@@ -4,7 +4,7 @@ import { gzipSync } from 'node:zlib';
 // Matches `gzip` in Accept-Encoding unless its weight is zero.
 const ACCEPTS_GZIP_PATTERN = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 
-/** Serializes, compresses and hashes `value` once, for any number of sendSerializedResponse calls. */
+/** Serializes, compresses and hashes `value` once, for any number of negotiateResponse calls. */
 export const serializeResponse = (value, extraHeaders = {}) => {
   const body = Buffer.from(JSON.stringify(value));
   const entityTag = `"${createHash('sha256').update(body).digest('base64url')}"`;
@@ -22,14 +22,17 @@ export const serializeResponse = (value, extraHeaders = {}) => {
   };
 };
 
-export const sendSerializedResponse = (request, reply, { body, gzipBody, entityTag, headers }) => {
+/** Sets the status and headers of `reply`, and returns the payload for the handler to return. */
+export const negotiateResponse = (request, reply, { body, gzipBody, entityTag, headers }) => {
   reply.headers(headers);
   if (request.headers['if-none-match']?.includes(entityTag)) {
-    return reply.code(304).send();
+    reply.code(304);
+    return undefined;
   }
   reply.type('application/json; charset=utf-8');
   if (ACCEPTS_GZIP_PATTERN.test(request.headers['accept-encoding'] ?? '')) {
-    return reply.header('content-encoding', 'gzip').send(gzipBody);
+    reply.header('content-encoding', 'gzip');
+    return gzipBody;
   }
-  return reply.send(body);
+  return body;
 };

@@ -32,6 +32,13 @@ for (const path of ['/fixtures?season=2026-27', '/fixtures', '/unknown']) {
   });
 }
 
+test('a 304 has no Content-Type, which would replace the one that a client cached', async (context) => {
+  const { url } = await startTestServer(context, databaseUrl);
+  const etag = (await fetch(`${url}/teams`)).headers.get('etag');
+  const response = await fetch(`${url}/teams`, { headers: { 'if-none-match': etag } });
+  assert.deepEqual([response.status, response.headers.get('content-type')], [304, null]);
+});
+
 test('the refusal of a malformed URL does not repeat it', async (context) => {
   const { url } = await startTestServer(context, databaseUrl);
   assert.deepEqual(await fetchJson(`${url}/secret-%zz`), {

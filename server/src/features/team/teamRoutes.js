@@ -1,7 +1,7 @@
-import { sendSerializedResponse, serializeResponse } from '../../http/serializedResponse.js';
+import { negotiateResponse, serializeResponse } from '../../http/serializedResponse.js';
 import { TEAMS } from './teams.js';
 
 export const registerTeamRoutes = async (app) => {
   const response = serializeResponse(TEAMS);
-  app.get('/teams', async (request, reply) => sendSerializedResponse(request, reply, response));
+  app.get('/teams', async (request, reply) => negotiateResponse(request, reply, response));
 };
