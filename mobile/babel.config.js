@@ -7,8 +7,4 @@ module.exports = {
       plugins: [['module:react-native-dotenv', { allowlist: ['API_URL'], quiet: true }]],
     },
   ],
-  env: {
-    // Omits the Paper components that the app does not import.
-    production: { plugins: ['react-native-paper/babel'] },
-  },
 };
