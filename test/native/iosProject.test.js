@@ -1,0 +1,136 @@
+import assert from 'node:assert/strict';
+import { existsSync, readdirSync } from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import {
+  findXmlElements,
+  readInfoPlist,
+  readInfoPlistStrings,
+  readJson,
+  readPngHeader,
+  readText,
+  readXcodeObjects,
+  resolveMobilePath,
+} from './support/projectFiles.js';
+
+const ASSET_CATALOG = 'ios/BuzzerLog/Images.xcassets';
+const PNG_COLOR_TYPE_RGB = 2;
+
+const xcodeObjects = readXcodeObjects();
+
+const listFiles = (directory, pattern) =>
+  readdirSync(resolveMobilePath(directory))
+    .filter((fileName) => pattern.test(fileName))
+    .sort();
+
+const listBuildPhaseFiles = (phaseType) =>
+  Object.values(xcodeObjects)
+    .find(({ isa }) => isa === phaseType)
+    .files.map((id) => xcodeObjects[xcodeObjects[id].fileRef])
+    .map((file) => file.name ?? file.path)
+    .sort();
+
+const listReferencedPaths = (node, parentPath) => {
+  const nodePath = path.join(parentPath, node.path ?? '');
+  return (
+    node.children?.flatMap((id) => listReferencedPaths(xcodeObjects[id], nodePath)) ?? [nodePath]
+  );
+};
+
+const listPermissionKeys = (entries) =>
+  Object.keys(entries)
+    .filter((key) => key.endsWith('UsageDescription'))
+    .sort();
+
+const fontFiles = listFiles('assets/fonts', /\.[ot]tf$/);
+
+test('every file in the BuzzerLog group exists', () => {
+  const group = Object.values(xcodeObjects).find(
+    ({ isa, name }) => isa === 'PBXGroup' && name === 'BuzzerLog',
+  );
+  const filePaths = listReferencedPaths(group, resolveMobilePath('ios'));
+
+  assert.deepEqual(
+    filePaths.filter((filePath) => !existsSync(filePath)),
+    [],
+  );
+});
+
+test('the target compiles every Swift file', () => {
+  assert.deepEqual(
+    listBuildPhaseFiles('PBXSourcesBuildPhase'),
+    listFiles('ios/BuzzerLog', /\.swift$/),
+  );
+});
+
+test('the target copies every font and resource', () => {
+  const expectedFiles = [
+    ...listFiles('assets/fonts', /\.(otf|ttf|txt)$/),
+    'Images.xcassets',
+    'InfoPlist.strings',
+    'LaunchScreen.storyboard',
+    'PrivacyInfo.xcprivacy',
+  ];
+
+  assert.deepEqual(listBuildPhaseFiles('PBXResourcesBuildPhase'), expectedFiles.sort());
+});
+
+test('Info.plist registers the icon font and every text font', () => {
+  assert.deepEqual(readInfoPlist().UIAppFonts, ['MaterialDesignIcons.ttf', ...fontFiles]);
+});
+
+test('Info.plist names a scene delegate class that exists', () => {
+  const { UISceneConfigurations } = readInfoPlist().UIApplicationSceneManifest;
+  const [{ UISceneDelegateClassName }] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+
+  assert.equal(UISceneDelegateClassName, '$(PRODUCT_MODULE_NAME).SceneDelegate');
+  assert.match(readText('ios/BuzzerLog/SceneDelegate.swift'), /^class SceneDelegate:/m);
+});
+
+test('LinkForwarder observes a notification that the installed React Native posts', () => {
+  const rootViewPath =
+    '../node_modules/react-native/React/Fabric/Mounting/ComponentViews/Root/RCTRootComponentView.mm';
+
+  assert.match(readText('ios/BuzzerLog/LinkForwarder.swift'), /"RCTContentDidAppearNotification"/);
+  assert.match(readText(rootViewPath), /postNotificationName:RCTContentDidAppearNotification/);
+});
+
+for (const language of ['en', 'ko']) {
+  test(`${language}.lproj has every permission text of Info.plist`, () => {
+    assert.deepEqual(
+      listPermissionKeys(readInfoPlistStrings(language)),
+      listPermissionKeys(readInfoPlist()),
+    );
+  });
+}
+
+test('App Transport Security refuses cleartext internet hosts', () => {
+  assert.equal(readInfoPlist().NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
+});
+
+for (const imageSet of listFiles(ASSET_CATALOG, /set$/)) {
+  test(`${imageSet} lists exactly its images`, () => {
+    const { images } = readJson(`${ASSET_CATALOG}/${imageSet}/Contents.json`);
+
+    assert.deepEqual(
+      images.map(({ filename }) => filename).sort(),
+      listFiles(`${ASSET_CATALOG}/${imageSet}`, /\.png$/),
+    );
+  });
+}
+
+test('the App Store icon is 1024 pixels square with no alpha channel', () => {
+  assert.deepEqual(readPngHeader(`${ASSET_CATALOG}/AppIcon.appiconset/AppIcon.png`), {
+    width: 1024,
+    height: 1024,
+    colorType: PNG_COLOR_TYPE_RGB,
+  });
+});
+
+test('the launch screen shows an image of the asset catalog', () => {
+  const [imageView] = findXmlElements('ios/BuzzerLog/LaunchScreen.storyboard', 'imageView');
+
+  assert.ok(
+    existsSync(resolveMobilePath(ASSET_CATALOG, `${imageView.getAttribute('image')}.imageset`)),
+  );
+});
