@@ -1,4 +1,6 @@
 import * as attendance from './translations/attendance';
+import * as bulkEntry from './translations/bulkEntry';
+import * as calendar from './translations/calendar';
 import * as common from './translations/common';
 import * as fixture from './translations/fixture';
 import * as home from './translations/home';
@@ -6,11 +8,14 @@ import * as records from './translations/records';
 import * as settings from './translations/settings';
 import * as stats from './translations/stats';
 import * as storage from './translations/storage';
+import * as tag from './translations/tag';
 import * as ticket from './translations/ticket';
 
 // Each section exports `en` and `ko` with the same keys; `t('home.title')` reads section `home`.
 const SECTIONS = {
   attendance,
+  bulkEntry,
+  calendar,
   common,
   fixture,
   home,
@@ -18,6 +23,7 @@ const SECTIONS = {
   settings,
   stats,
   storage,
+  tag,
   ticket,
 };
 

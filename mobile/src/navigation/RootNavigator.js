@@ -3,12 +3,16 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import AttendanceFormScreen from '../features/attendance/screens/AttendanceFormScreen';
+import BulkEntryScreen from '../features/attendance/screens/BulkEntryScreen';
 import FixturePickerScreen from '../features/attendance/screens/FixturePickerScreen';
 import TicketDetailScreen from '../features/attendance/screens/TicketDetailScreen';
+import CalendarScreen from '../features/calendar/screens/CalendarScreen';
 import MyTeamScreen from '../features/settings/screens/MyTeamScreen';
 import OnboardingScreen from '../features/settings/screens/OnboardingScreen';
 import SettingsScreen from '../features/settings/screens/SettingsScreen';
 import { selectMyTeamId } from '../features/settings/settingsSlice';
+import TagEditScreen from '../features/tag/screens/TagEditScreen';
+import TagListScreen from '../features/tag/screens/TagListScreen';
 import { useLifecycleEvents } from '../store/useLifecycleEvents';
 import { createNavigationTheme } from '../theme/libraryThemes';
 import { useTheme } from '../theme/ThemeContext';
@@ -30,9 +34,13 @@ const RootNavigator = () => {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="FixturePicker" component={FixturePickerScreen} />
             <Stack.Screen name="AttendanceForm" component={AttendanceFormScreen} />
+            <Stack.Screen name="BulkEntry" component={BulkEntryScreen} />
+            <Stack.Screen name="Calendar" component={CalendarScreen} />
             <Stack.Screen name="TicketDetail" component={TicketDetailScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="MyTeam" component={MyTeamScreen} />
+            <Stack.Screen name="TagList" component={TagListScreen} />
+            <Stack.Screen name="TagEdit" component={TagEditScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -23,5 +23,7 @@ export const createAttendanceRepository = (jsonDatabase) => ({
       ...toEntries('food', foods),
     ]),
 
+  removeTag: (kind, tagId) => jsonDatabase.removeKeys([`${kind}:${tagId}`]),
+
   removeAttendance: (attendanceId) => jsonDatabase.removeKeys([`attendance:${attendanceId}`]),
 });

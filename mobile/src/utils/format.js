@@ -29,3 +29,7 @@ export const formatWinRate = (totals) => {
 /** Reads a team's or fixture's `field` in English, or its `${field}Ko` counterpart in Korean. */
 export const getLocalizedField = (source, field, language) =>
   source[language === 'ko' ? `${field}Ko` : field];
+
+/** Returns the city and short name, as fans write them: `Wonju DB`. */
+export const formatTeamName = (team, language) =>
+  `${getLocalizedField(team, 'city', language)} ${getLocalizedField(team, 'shortName', language)}`;

@@ -39,6 +39,7 @@ export const buildAttendanceDetails = (overrides) => ({
   companionNames: [],
   foodNames: [],
   photoFilePath: null,
+  seat: '',
   memo: '',
   ...overrides,
 });

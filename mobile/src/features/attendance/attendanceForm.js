@@ -1,5 +1,5 @@
 import { isTeamPlaying } from '@buzzerlog/common/gameResult';
-import { MEMO_RULE, NAME_RULE, normalizeText } from '@buzzerlog/common/text';
+import { MEMO_RULE, NAME_RULE, normalizeText, SEAT_RULE } from '@buzzerlog/common/text';
 import { array, object, string } from 'yup';
 import { createTextSchema } from '../../utils/textSchema';
 import { isSameName } from './tags';
@@ -15,6 +15,7 @@ export const attendanceFormSchema = object({
   companion: tagFieldSchema,
   food: tagFieldSchema,
   photoFilePath: string().nullable(),
+  seat: createTextSchema(SEAT_RULE),
   memo: createTextSchema(MEMO_RULE),
 });
 
@@ -31,6 +32,7 @@ export const buildFormValues = ({ fixture, ticket, myTeamId, photoFilePath }) =>
   companion: { names: ticket?.companionNames ?? [], draft: '' },
   food: { names: ticket?.foodNames ?? [], draft: '' },
   photoFilePath,
+  seat: ticket?.seat ?? '',
   memo: ticket?.memo ?? '',
 });
 

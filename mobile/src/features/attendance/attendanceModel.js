@@ -10,6 +10,7 @@ export const buildAttendance = ({ fixture, cheeredTeamId, createdAt }) => ({
   companionIds: [],
   foodIds: [],
   photoPath: null,
+  seat: '',
   memo: '',
   createdAt,
   updatedAt: createdAt,

@@ -30,6 +30,11 @@ export const selectArenaFixtures = createSelector([selectAttendances], (attendan
   ),
 );
 
+/** The seat of the newest record at `arenaId` that has one. */
+export const selectLatestSeat = (state, arenaId) =>
+  selectAttendances(state).find(({ fixture, seat }) => fixture.arenaId === arenaId && seat !== '')
+    ?.seat;
+
 /** The tags of `kind` with their `useCount`, most used first. */
 export const selectTagsByUse = createSelector(
   [selectAttendances, selectTagsByKind, (state, kind) => kind],

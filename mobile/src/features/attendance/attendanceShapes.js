@@ -12,6 +12,7 @@ export const isAttendance = hasShape({
   companionIds: isArrayOf(isString),
   foodIds: isArrayOf(isString),
   photoPath: isNullOr(isString),
+  seat: isString,
   memo: isString,
   createdAt: isDateTime,
   updatedAt: isDateTime,

@@ -11,6 +11,9 @@ const attendanceSlice = createSlice({
       Object.assign(state.tagsByKind.companion, indexBy(companions, 'id'));
       Object.assign(state.tagsByKind.food, indexBy(foods, 'id'));
     },
+    tagDeleted: (state, { payload: { kind, tagId } }) => {
+      delete state.tagsByKind[kind][tagId];
+    },
     attendanceDeleted: (state, { payload: attendanceId }) => {
       delete state.attendancesById[attendanceId];
     },
@@ -32,6 +35,6 @@ const attendanceSlice = createSlice({
 });
 
 export const attendanceReducer = attendanceSlice.reducer;
-export const { changesSaved, attendanceDeleted } = attendanceSlice.actions;
+export const { changesSaved, tagDeleted, attendanceDeleted } = attendanceSlice.actions;
 export const { selectAttendancesById, selectAttendance, selectTagsByKind } =
   attendanceSlice.selectors;

@@ -2,6 +2,7 @@ import { normalizeText } from '@buzzerlog/common/text';
 import { getPhotoFilePath } from '../../storage/photoRepository';
 import { queueWrite } from '../../store/queueWrite';
 import { selectFixturesById } from '../fixture/fixtureSelectors';
+import { selectMyTeamId } from '../settings/settingsSlice';
 import { buildAttendance } from './attendanceModel';
 import { selectAttendances, selectAttendancesByFixtureId } from './attendanceSelectors';
 import {
@@ -22,8 +23,8 @@ export const commitChanges =
 
 /**
  * Creates or updates the one record of `fixture`, and resolves to its id. `details` has
- * `cheeredTeamId`, `companionNames`, `foodNames`, `memo`, and `photoFilePath`: an absolute path
- * or null.
+ * `cheeredTeamId`, `companionNames`, `foodNames`, `seat`, `memo`, and `photoFilePath`: an
+ * absolute path or null.
  */
 export const saveAttendance = (fixture, details) =>
   queueWrite(async (dispatch, getState, { clock, fileSystem, photoRepository }) => {
@@ -52,6 +53,7 @@ export const saveAttendance = (fixture, details) =>
       companionIds: companions.ids,
       foodIds: foods.ids,
       photoPath: isPhotoChanged ? copiedPhotoPath : previous.photoPath,
+      seat: normalizeText(details.seat),
       memo: normalizeText(details.memo),
       updatedAt: savedAt,
     };
@@ -73,6 +75,19 @@ export const saveAttendance = (fixture, details) =>
     return attendance.id;
   });
 
+/** Creates a record without details for each of `fixtures` that has none, in one transaction. */
+export const logMyTeamFixtures = (fixtures) =>
+  queueWrite(async (dispatch, getState, { clock }) => {
+    const state = getState();
+    const createdAt = new Date(clock.getNow()).toISOString();
+    const attendances = fixtures
+      .filter((fixture) => !selectAttendancesByFixtureId(state).has(fixture.id))
+      .map((fixture) =>
+        buildAttendance({ fixture, cheeredTeamId: selectMyTeamId(state), createdAt }),
+      );
+    await dispatch(commitChanges({ attendances }));
+  });
+
 export const deleteAttendance = (attendanceId) =>
   queueWrite(async (dispatch, getState, { attendanceRepository, photoRepository }) => {
     const attendance = selectAttendance(getState(), attendanceId);
@@ -83,6 +98,9 @@ export const deleteAttendance = (attendanceId) =>
     dispatch(attendanceDeleted(attendanceId));
     await photoRepository.discardPhotos([attendance.photoPath]);
   });
+
+export const deleteFixtureAttendance = (fixtureId) => (dispatch, getState) =>
+  dispatch(deleteAttendance(selectAttendancesByFixtureId(getState()).get(fixtureId)?.id));
 
 // A rebuilt backend can give a stored id to another game, which must not replace the snapshot.
 const isSameGame = (first, second) =>

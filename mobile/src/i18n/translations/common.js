@@ -18,7 +18,7 @@ export const en = {
   textError: {
     controlCharacter: 'Remove tabs and other hidden characters.',
     invisible: 'Use at least one visible character.',
-    tooShort: 'Use at least {{minLength}} characters.',
+    tooShort: 'Use {{minLength}} to {{maxLength}} characters.',
     tooLong: 'Use {{maxLength}} characters or fewer.',
   },
 };
@@ -43,7 +43,7 @@ export const ko = {
   textError: {
     controlCharacter: '탭 같은 숨은 문자는 쓸 수 없어요.',
     invisible: '보이는 글자를 하나 이상 넣어 주세요.',
-    tooShort: '{{minLength}}자 이상 입력해 주세요.',
+    tooShort: '{{minLength}}~{{maxLength}}자로 입력해 주세요.',
     tooLong: '{{maxLength}}자까지 쓸 수 있어요.',
   },
 };

@@ -149,3 +149,18 @@ test('editing the cheered team changes the stamp', async () => {
 
   expect(await screen.findByText('LOSS')).toBeVisible();
 });
+
+test('the suggested seat is the last one at that arena', async () => {
+  await launchForm({
+    attendances: buildAttendanceHistory([
+      { seat: 'A 1' },
+      { seat: 'B 2' },
+      { seat: '' },
+      { seat: 'C 3', arenaId: 'other-arena' },
+    ]),
+  });
+
+  await pressButton(/^Last time/);
+
+  expect(screen.getByLabelText('Seat')).toHaveDisplayValue('B 2');
+});

@@ -1,12 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { launchApp } from '../../support/renderApp';
 import { buildFixture, buildStoredAttendance, HOME_LOSS } from '../../support/testData';
-import { openTab, pressButton, pressControl } from '../../support/userActions';
+import { enterText, openTab, pressButton, pressControl } from '../../support/userActions';
 
 const ATTENDANCES = [
   buildStoredAttendance(buildFixture({ date: '2026-11-01', homeTeamId: 'db', awayTeamId: 'jkj' })),
-  buildStoredAttendance(buildFixture({ date: '2026-12-31' })),
-  buildStoredAttendance(buildFixture({ date: '2026-02-03', ...HOME_LOSS })),
+  buildStoredAttendance(buildFixture({ date: '2026-12-31' }), {
+    companionIds: ['Mina'],
+    foodIds: ['떡볶이'],
+  }),
+  buildStoredAttendance(buildFixture({ date: '2026-02-03', ...HOME_LOSS }), {
+    companionIds: ['Mina'],
+    memo: 'Overtime (again)',
+  }),
 ];
 
 const launchRecords = async (attendances = ATTENDANCES) => {
@@ -67,4 +73,19 @@ test('empty Records offers Add game', async () => {
 
   expect(screen.getByText('No games logged yet')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Add game' })).toBeVisible();
+});
+
+test.each([
+  ['an opponent', 'promy', ['11.1']],
+  ['an opponent in the other language', '삼성', ['12.31', '2.3']],
+  ['a companion', 'MINA ', ['12.31', '2.3']],
+  ['a food in decomposed Hangul', '떡볶이'.normalize('NFD'), ['12.31']],
+  ['a memo, taking punctuation literally', '(again', ['2.3']],
+  ['every word of the query', 'mina overtime', ['2.3']],
+])('search matches %s', async (_, query, expectedDates) => {
+  await launchRecords();
+
+  await enterText('Search tickets', query);
+
+  expect(getRowDates()).toEqual(expectedDates);
 });

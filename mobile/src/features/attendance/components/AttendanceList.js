@@ -29,6 +29,8 @@ const AttendanceList = ({ attendances, header, emptyState }) => {
       aria-label={t('records.list')}
       data={attendances}
       renderItem={renderItem}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
       windowSize={7}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}

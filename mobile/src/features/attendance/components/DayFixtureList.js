@@ -1,19 +1,14 @@
 import { isTeamPlaying } from '@buzzerlog/common/gameResult';
-import { getSeasonOfDate } from '@buzzerlog/common/season';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import EmptyState from '../../../components/EmptyState';
-import LoadingState from '../../../components/LoadingState';
 import FixtureCard from '../../fixture/components/FixtureCard';
-import LoadFailedState from '../../fixture/components/LoadFailedState';
 import { selectFixturesOnDate } from '../../fixture/fixtureSelectors';
-import { useSeasonLoader } from '../../fixture/useSeasonLoader';
 import { selectMyTeamId } from '../../settings/settingsSlice';
 import { selectAttendancesByFixtureId } from '../attendanceSelectors';
 
 const DayFixtureList = ({ date, onSelect }) => {
   const { t } = useTranslation();
-  const { status, loadSeason } = useSeasonLoader(getSeasonOfDate(date));
   const fixtures = useSelector((state) => selectFixturesOnDate(state, date));
   const attendancesByFixtureId = useSelector(selectAttendancesByFixtureId);
   const myTeamId = useSelector(selectMyTeamId);
@@ -25,12 +20,6 @@ const DayFixtureList = ({ date, onSelect }) => {
     return isTeamPlaying(fixture, myTeamId) ? { label: t('settings.myTeam') } : undefined;
   };
 
-  if (status === 'loading') {
-    return <LoadingState />;
-  }
-  if (status === 'failed') {
-    return <LoadFailedState onRetry={loadSeason} />;
-  }
   if (fixtures.length === 0) {
     return (
       <EmptyState

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../../components/EmptyState';
+import BulkEntryButton from './BulkEntryButton';
 
 const NoRecordsState = () => {
   const { t } = useTranslation();
@@ -8,7 +9,9 @@ const NoRecordsState = () => {
       icon="ticket-outline"
       title={t('attendance.emptyTitle')}
       message={t('attendance.emptyMessage')}
-    />
+    >
+      <BulkEntryButton />
+    </EmptyState>
   );
 };
 

@@ -12,6 +12,7 @@ import StackHeader from '../../../components/StackHeader';
 import FixtureCard from '../../fixture/components/FixtureCard';
 import CheeredTeamField from '../components/CheeredTeamField';
 import PhotoField from '../components/PhotoField';
+import SeatField from '../components/SeatField';
 import TagField from '../components/TagField';
 import { useAttendanceForm } from '../useAttendanceForm';
 
@@ -50,6 +51,7 @@ const AttendanceFormScreen = ({ navigation, route }) => {
         <CheeredTeamField control={control} fixture={fixture} />
         <TagField control={control} kind="companion" />
         <TagField control={control} kind="food" />
+        <SeatField control={control} arenaId={fixture.arenaId} />
         <PhotoField control={control} />
         <Section icon="note-text" title={t('attendance.memo')}>
           <FormTextField

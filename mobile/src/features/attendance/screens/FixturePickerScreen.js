@@ -1,5 +1,4 @@
-import { addDays } from '@buzzerlog/common/kstDate';
-import { FIRST_SEASON, getSeasonStartDate } from '@buzzerlog/common/season';
+import { getSeasonOfDate } from '@buzzerlog/common/season';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
@@ -8,20 +7,17 @@ import ScrollContent from '../../../components/ScrollContent';
 import StackHeader from '../../../components/StackHeader';
 import ThemedRefreshControl from '../../../components/ThemedRefreshControl';
 import { useLocalization } from '../../../i18n/useLocalization';
-import { selectToday } from '../../../store/lifecycleSlice';
-import { useServices } from '../../../store/ServicesContext';
 import DateStrip from '../../fixture/components/DateStrip';
+import LeagueDatePicker from '../../fixture/components/LeagueDatePicker';
+import SeasonGate from '../../fixture/components/SeasonGate';
 import { selectLatestGameDate } from '../../fixture/fixtureSelectors';
 import { useFixtureRefresh } from '../../fixture/useFixtureRefresh';
+import BulkEntryButton from '../components/BulkEntryButton';
 import DayFixtureList from '../components/DayFixtureList';
-
-const MAX_DAYS_AHEAD = 365;
 
 const FixturePickerScreen = ({ navigation }) => {
   const { t, formatDate } = useLocalization();
-  const { DatePicker } = useServices();
   const { isRefreshing, handleRefresh } = useFixtureRefresh();
-  const today = useSelector(selectToday);
   const latestGameDate = useSelector(selectLatestGameDate);
   const [anchorDate, setAnchorDate] = useState(latestGameDate);
   const [selectedDate, setSelectedDate] = useState(latestGameDate);
@@ -34,7 +30,7 @@ const FixturePickerScreen = ({ navigation }) => {
   };
 
   return (
-    <Screen>
+    <Screen footer={<BulkEntryButton />}>
       <StackHeader title={t('attendance.addGame')} />
       <DateStrip
         key={anchorDate}
@@ -51,16 +47,16 @@ const FixturePickerScreen = ({ navigation }) => {
         <AppText role="heading" variant="heading">
           {formatDate(selectedDate, 'full')}
         </AppText>
-        <DayFixtureList
-          date={selectedDate}
-          onSelect={(fixtureId) => navigation.navigate('AttendanceForm', { fixtureId })}
-        />
+        <SeasonGate season={getSeasonOfDate(selectedDate)}>
+          <DayFixtureList
+            date={selectedDate}
+            onSelect={(fixtureId) => navigation.navigate('AttendanceForm', { fixtureId })}
+          />
+        </SeasonGate>
       </ScrollContent>
       {isCalendarOpen && (
-        <DatePicker
+        <LeagueDatePicker
           date={selectedDate}
-          minimumDate={getSeasonStartDate(FIRST_SEASON)}
-          maximumDate={addDays(today, MAX_DAYS_AHEAD)}
           onConfirm={handleCalendarConfirm}
           onCancel={() => setIsCalendarOpen(false)}
         />

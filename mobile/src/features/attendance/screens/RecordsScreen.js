@@ -12,18 +12,22 @@ import AddGameButton from '../components/AddGameButton';
 import AttendanceList from '../components/AttendanceList';
 import NoRecordsState from '../components/NoRecordsState';
 import RecordFilterSheet from '../components/RecordFilterSheet';
+import RecordSearchField from '../components/RecordSearchField';
 import ResultTabs from '../components/ResultTabs';
 import { EMPTY_FILTERS, filterAttendances } from '../recordFilters';
+import { selectSearchResults } from '../recordSearch';
 
-const RecordsScreen = () => {
+const RecordsScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const attendances = useSelector(selectAttendances);
   const [filters, setFilters] = useState(EMPTY_FILTERS);
+  const [query, setQuery] = useState('');
+  const searchResults = useSelector((state) => selectSearchResults(state, query));
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
 
   const anyResultAttendances = useMemo(
-    () => filterAttendances(attendances, { ...filters, result: null }),
-    [attendances, filters],
+    () => filterAttendances(searchResults, { ...filters, result: null }),
+    [searchResults, filters],
   );
   const visibleAttendances = useMemo(
     () => filterAttendances(anyResultAttendances, { ...EMPTY_FILTERS, result: filters.result }),
@@ -32,13 +36,14 @@ const RecordsScreen = () => {
 
   const handleFilterChange = (changes) => setFilters({ ...filters, ...changes });
 
+  const handleClear = () => {
+    setFilters(EMPTY_FILTERS);
+    setQuery('');
+  };
+
   const noMatchState = (
     <EmptyState icon="filter-off-outline" title={t('records.noMatchTitle')}>
-      <Button
-        variant="secondary"
-        label={t('records.clearFilters')}
-        onPress={() => setFilters(EMPTY_FILTERS)}
-      />
+      <Button variant="secondary" label={t('records.clearFilters')} onPress={handleClear} />
     </EmptyState>
   );
 
@@ -46,11 +51,17 @@ const RecordsScreen = () => {
     <Screen footer={<AddGameButton />}>
       <TabHeader title={t('records.title')}>
         <IconButton
+          icon="calendar-month-outline"
+          label={t('calendar.title')}
+          onPress={() => navigation.navigate('Calendar')}
+        />
+        <IconButton
           icon="tune-variant"
           label={t('records.filters')}
           onPress={() => setIsFilterSheetOpen(true)}
         />
       </TabHeader>
+      <RecordSearchField query={query} onChange={setQuery} />
       <ResultTabs
         attendances={anyResultAttendances}
         result={filters.result}

@@ -1,4 +1,3 @@
-import { getOpponentId } from '@buzzerlog/common/gameResult';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
@@ -11,17 +10,16 @@ import { useThemedStyles } from '../../../theme/ThemeContext';
 import { formatTipoffTime } from '../../../utils/format';
 import TeamCrest from '../../fixture/components/TeamCrest';
 import { formatDayCount } from '../../fixture/fixtureText';
-import { getFixtureTeam } from '../../fixture/seasonTeams';
+import { getOpponent } from '../../fixture/seasonTeams';
 import { selectMyTeamId } from '../../settings/settingsSlice';
 
 const NextGameCard = ({ fixture }) => {
-  const { t, formatDate, getLocalizedField } = useLocalization();
+  const { t, formatDate, formatTeamName, getLocalizedField } = useLocalization();
   const styles = useThemedStyles(createStyles);
   const myTeamId = useSelector(selectMyTeamId);
   const dayCountText = formatDayCount(useSelector(selectToday), fixture.date);
   const side = t(fixture.homeTeamId === myTeamId ? 'fixture.home' : 'fixture.away');
-  const opponent = getFixtureTeam(fixture, getOpponentId(fixture, myTeamId));
-  const opponentName = `${getLocalizedField(opponent, 'city')} ${getLocalizedField(opponent, 'shortName')}`;
+  const opponent = getOpponent(fixture, myTeamId);
 
   return (
     <Card style={styles.card}>
@@ -30,7 +28,7 @@ const NextGameCard = ({ fixture }) => {
         <View style={styles.opponent}>
           <TeamCrest team={opponent} size={34} />
           <AppText variant="heading" style={styles.opponentName}>
-            {t('home.opponent', { team: opponentName })}
+            {t('home.opponent', { team: formatTeamName(opponent) })}
           </AppText>
         </View>
         <View style={styles.schedule}>

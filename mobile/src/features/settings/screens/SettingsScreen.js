@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import ListGroup from '../../../components/ListGroup';
+import ListRow from '../../../components/ListRow';
 import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
 import StackHeader from '../../../components/StackHeader';
@@ -12,6 +14,13 @@ const SettingsScreen = ({ navigation }) => {
       <StackHeader title={t('settings.title')} />
       <ScrollContent>
         <MyTeamCard onPress={() => navigation.navigate('MyTeam')} />
+        <ListGroup title={t('records.title')}>
+          <ListRow
+            icon="tag-multiple"
+            label={t('tag.title')}
+            onPress={() => navigation.navigate('TagList')}
+          />
+        </ListGroup>
         <DisplaySettings />
       </ScrollContent>
     </Screen>
