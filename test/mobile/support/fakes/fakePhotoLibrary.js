@@ -1,0 +1,4 @@
+export const createFakePhotoLibrary = () => ({
+  requestAddPermission: jest.fn(async () => true),
+  addPhoto: jest.fn(async () => {}),
+});

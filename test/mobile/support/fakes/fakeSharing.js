@@ -1,0 +1,4 @@
+export const createFakeSharing = () => ({
+  shareImage: jest.fn(async () => {}),
+  shareText: jest.fn(async () => {}),
+});

@@ -1,0 +1,4 @@
+export const createFakeViewCapture = () => ({
+  captureView: jest.fn(async () => '/tmp/capture.png'),
+  releaseCapture: jest.fn(),
+});
