@@ -1,5 +1,6 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
+  plugins: ['react-native-worklets/plugin'],
   overrides: [
     {
       // Only the phone entry reads build configuration. metro.config.js sets API_URL.

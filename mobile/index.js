@@ -13,7 +13,11 @@ import DatePicker from './src/services/datePicker/DatePicker';
 import { fileSystem } from './src/services/fileSystem';
 import { locale } from './src/services/locale';
 import { createNetwork } from './src/services/network';
+import { photoLibrary } from './src/services/photoLibrary';
 import { photoPicker } from './src/services/photoPicker';
+import { sharing } from './src/services/sharing';
+import { systemSettings } from './src/services/systemSettings';
+import { viewCapture } from './src/services/viewCapture';
 
 const runtime = createRuntime({
   apiUrl: API_URL,
@@ -25,7 +29,11 @@ const runtime = createRuntime({
   fileSystem,
   locale,
   network: createNetwork(API_URL),
+  photoLibrary,
   photoPicker,
+  sharing,
+  systemSettings,
+  viewCapture,
 });
 
 const Root = () => <App runtime={runtime} />;

@@ -97,6 +97,36 @@ body {
   accent-color: #ffcc00;
 }
 
+.system-dialog[open] {
+  display: grid;
+  justify-items: center;
+  gap: 12px;
+  width: 260px;
+  border: 1px solid light-dark(#e5e7eb, #393939);
+  border-radius: 16px;
+  font:
+    14px/1.5 Pretendard-Regular,
+    sans-serif;
+}
+
+.system-dialog :is(h2, p) {
+  margin: 0;
+  font-size: inherit;
+  white-space: pre-wrap;
+  overflow-wrap: anywhere;
+}
+
+.system-dialog img {
+  max-width: 100%;
+  max-height: 55vh;
+}
+
+.system-dialog button {
+  min-width: 96px;
+  min-height: 44px;
+  margin: 0 4px;
+}
+
 /* A wide window that is narrowed keeps the running app and drops the frame. */
 @media (width < 760px) {
   .phone-frame {

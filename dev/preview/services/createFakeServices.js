@@ -1,21 +1,29 @@
 import { createFakeDatabase } from './createFakeDatabase';
 import { createFakeFileSystem } from './createFakeFileSystem';
 import { createFakeNetwork } from './createFakeNetwork';
+import { createFakePhotoLibrary } from './createFakePhotoLibrary';
 import { createFakePhotoPicker } from './createFakePhotoPicker';
+import { createFakeSharing } from './createFakeSharing';
+import { createFakeViewCapture } from './createFakeViewCapture';
 import { fakeAppearance } from './fakeAppearance';
 import { fakeAppState } from './fakeAppState';
 import FakeDatePicker from './FakeDatePicker';
 import { fakeLocale } from './fakeLocale';
+import { fakeSystemSettings } from './fakeSystemSettings';
 
 /** Returns a browser implementation of each service that mobile/index.js gives the app. */
-export const createFakeServices = async ({ apiPath, offlineCookie, storageName }) => {
+export const createFakeServices = async ({ apiPath, fonts, offlineCookie, storageName }) => {
   const fileSystem = await createFakeFileSystem(storageName);
   return {
     apiUrl: `${window.location.origin}${apiPath}`,
     clock: { getNow: () => Date.now() },
     database: createFakeDatabase(storageName),
     fileSystem,
+    photoLibrary: createFakePhotoLibrary(fileSystem),
     photoPicker: createFakePhotoPicker(fileSystem),
+    sharing: createFakeSharing(fileSystem),
+    systemSettings: fakeSystemSettings,
+    viewCapture: createFakeViewCapture(fileSystem, fonts),
     network: createFakeNetwork(offlineCookie),
     appState: fakeAppState,
     appearance: fakeAppearance,

@@ -6,7 +6,9 @@ import * as fixture from './translations/fixture';
 import * as home from './translations/home';
 import * as records from './translations/records';
 import * as settings from './translations/settings';
+import * as share from './translations/share';
 import * as stats from './translations/stats';
+import * as sticker from './translations/sticker';
 import * as storage from './translations/storage';
 import * as tag from './translations/tag';
 import * as ticket from './translations/ticket';
@@ -21,7 +23,9 @@ const SECTIONS = {
   home,
   records,
   settings,
+  share,
   stats,
+  sticker,
   storage,
   tag,
   ticket,

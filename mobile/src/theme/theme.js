@@ -40,6 +40,7 @@ export const darkColors = {
 
 // The ticket has one palette in both themes.
 export const ticketColors = {
+  backdrop: '#000000',
   body: '#15181E',
   header: '#1F232B',
   accent: sharedColors.accent,

@@ -12,6 +12,7 @@ export const buildAttendance = ({ fixture, cheeredTeamId, createdAt }) => ({
   photoPath: null,
   seat: '',
   memo: '',
+  stickers: [],
   createdAt,
   updatedAt: createdAt,
 });

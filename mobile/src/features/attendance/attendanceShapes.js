@@ -1,5 +1,6 @@
 import { hasShape, isArrayOf, isDateTime, isNullOr, isString } from '../../utils/shape';
 import { isFixture, isSeasonTeam } from '../fixture/fixtureShapes';
+import { isPlacementList } from '../sticker/stickerShapes';
 
 const isFixtureSnapshot = (fixture) =>
   isFixture(fixture) && isSeasonTeam(fixture.homeTeam) && isSeasonTeam(fixture.awayTeam);
@@ -14,6 +15,7 @@ export const isAttendance = hasShape({
   photoPath: isNullOr(isString),
   seat: isString,
   memo: isString,
+  stickers: isPlacementList,
   createdAt: isDateTime,
   updatedAt: isDateTime,
 });

@@ -3,6 +3,9 @@ import { createFakeDatabase } from './fakeDatabase';
 import FakeDatePicker from './FakeDatePicker';
 import { createFakeEventSource } from './fakeEventSource';
 import { createFakeFileSystem } from './fakeFileSystem';
+import { createFakePhotoLibrary } from './fakePhotoLibrary';
+import { createFakeSharing } from './fakeSharing';
+import { createFakeViewCapture } from './fakeViewCapture';
 
 export const createFakeServices = ({ apiUrl, language, now }) => ({
   apiUrl,
@@ -14,5 +17,9 @@ export const createFakeServices = ({ apiUrl, language, now }) => ({
   fileSystem: createFakeFileSystem(),
   locale: { getLanguage: () => language },
   network: createFakeEventSource(),
+  photoLibrary: createFakePhotoLibrary(),
   photoPicker: { pickPhoto: jest.fn(async () => null) },
+  sharing: createFakeSharing(),
+  systemSettings: { openAppSettings: jest.fn(async () => {}) },
+  viewCapture: createFakeViewCapture(),
 });

@@ -30,7 +30,10 @@ const AttendanceFormScreen = ({ navigation, route }) => {
       navigation.goBack();
     } else {
       const [tabsRoute] = navigation.getState().routes;
-      const ticketRoute = { name: 'TicketDetail', params: { attendanceId: savedAttendanceId } };
+      const ticketRoute = {
+        name: 'TicketDetail',
+        params: { attendanceId: savedAttendanceId, isNew: true },
+      };
       navigation.reset({ index: 1, routes: [tabsRoute, ticketRoute] });
     }
   }, [isEditing, navigation, savedAttendanceId]);
