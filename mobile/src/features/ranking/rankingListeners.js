@@ -1,0 +1,24 @@
+import { hasChanged } from '../../store/hasChanged';
+import { isOpenOrReconnect } from '../../store/lifecycleSlice';
+import { selectAttendancesById } from '../attendance/attendanceSlice';
+import { selectDesiredProfile, selectIsProfilePending } from './profileSelectors';
+import { refreshRanking } from './rankingThunks';
+
+// Any change to a record retries a failed request, even if it leaves the totals as they are.
+const isRecordChangeWhilePending = (action, state, previousState) =>
+  hasChanged(selectAttendancesById)(action, state, previousState) &&
+  selectIsProfilePending(previousState);
+
+const REFRESH_PREDICATES = [
+  isOpenOrReconnect,
+  hasChanged(selectDesiredProfile),
+  isRecordChangeWhilePending,
+];
+
+export const startRankingListeners = (startListening) => {
+  startListening({
+    predicate: (action, state, previousState) =>
+      REFRESH_PREDICATES.some((predicate) => predicate(action, state, previousState)),
+    effect: (action, { dispatch }) => dispatch(refreshRanking()),
+  });
+};
