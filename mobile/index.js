@@ -11,6 +11,8 @@ import { clock } from './src/services/clock';
 import { database } from './src/services/database';
 import DatePicker from './src/services/datePicker/DatePicker';
 import { fileSystem } from './src/services/fileSystem';
+import { keychain } from './src/services/keychain';
+import { createLinks } from './src/services/links';
 import { locale } from './src/services/locale';
 import { createNetwork } from './src/services/network';
 import { photoLibrary } from './src/services/photoLibrary';
@@ -27,6 +29,8 @@ const runtime = createRuntime({
   database,
   DatePicker,
   fileSystem,
+  keychain,
+  links: createLinks(),
   locale,
   network: createNetwork(API_URL),
   photoLibrary,

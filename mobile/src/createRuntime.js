@@ -6,9 +6,12 @@ import { createJsonDatabase } from './storage/jsonDatabase';
 import { createPhotoRepository } from './storage/photoRepository';
 import { readStoredState } from './storage/readStoredState';
 import {
+  createAccountRepository,
   createAttendanceRepository,
   createFixtureRepository,
+  createInviteRepository,
   createSettingsRepository,
+  createUsageRepository,
 } from './storage/repositories';
 import { NewerSchemaError } from './storage/schema';
 import { createStore } from './store/createStore';
@@ -31,12 +34,16 @@ export const createRuntime = (services) => {
     ...services,
     i18n,
     singleFlight,
+    accountQueue: createTaskQueue(),
     writeQueue: createTaskQueue(),
     api: createApiClient({ apiUrl: services.apiUrl }),
+    accountRepository: createAccountRepository(jsonDatabase),
     attendanceRepository: createAttendanceRepository(jsonDatabase),
     fixtureRepository: createFixtureRepository(jsonDatabase),
+    inviteRepository: createInviteRepository(jsonDatabase),
     photoRepository: createPhotoRepository(services.fileSystem),
     settingsRepository: createSettingsRepository(jsonDatabase),
+    usageRepository: createUsageRepository(jsonDatabase),
   });
 
   const isLoaded = () => selectLoadStatus(store.getState()) === 'ready';

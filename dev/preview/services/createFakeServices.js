@@ -1,5 +1,6 @@
 import { createFakeDatabase } from './createFakeDatabase';
 import { createFakeFileSystem } from './createFakeFileSystem';
+import { createFakeKeychain } from './createFakeKeychain';
 import { createFakeNetwork } from './createFakeNetwork';
 import { createFakePhotoLibrary } from './createFakePhotoLibrary';
 import { createFakePhotoPicker } from './createFakePhotoPicker';
@@ -8,6 +9,7 @@ import { createFakeViewCapture } from './createFakeViewCapture';
 import { fakeAppearance } from './fakeAppearance';
 import { fakeAppState } from './fakeAppState';
 import FakeDatePicker from './FakeDatePicker';
+import { fakeLinks } from './fakeLinks';
 import { fakeLocale } from './fakeLocale';
 import { fakeSystemSettings } from './fakeSystemSettings';
 
@@ -27,6 +29,8 @@ export const createFakeServices = async ({ apiPath, fonts, offlineCookie, storag
     network: createFakeNetwork(offlineCookie),
     appState: fakeAppState,
     appearance: fakeAppearance,
+    keychain: createFakeKeychain(storageName),
+    links: fakeLinks,
     locale: fakeLocale,
     DatePicker: FakeDatePicker,
   };

@@ -1,9 +1,14 @@
+import * as apiError from './translations/apiError';
 import * as attendance from './translations/attendance';
+import * as auth from './translations/auth';
 import * as bulkEntry from './translations/bulkEntry';
 import * as calendar from './translations/calendar';
 import * as common from './translations/common';
 import * as fixture from './translations/fixture';
 import * as home from './translations/home';
+import * as invite from './translations/invite';
+import * as privacy from './translations/privacy';
+import * as ranking from './translations/ranking';
 import * as records from './translations/records';
 import * as settings from './translations/settings';
 import * as share from './translations/share';
@@ -15,12 +20,17 @@ import * as ticket from './translations/ticket';
 
 // Each section exports `en` and `ko` with the same keys; `t('home.title')` reads section `home`.
 const SECTIONS = {
+  apiError,
   attendance,
+  auth,
   bulkEntry,
   calendar,
   common,
   fixture,
   home,
+  invite,
+  privacy,
+  ranking,
   records,
   settings,
   share,

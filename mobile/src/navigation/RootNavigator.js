@@ -6,9 +6,15 @@ import AttendanceFormScreen from '../features/attendance/screens/AttendanceFormS
 import BulkEntryScreen from '../features/attendance/screens/BulkEntryScreen';
 import FixturePickerScreen from '../features/attendance/screens/FixturePickerScreen';
 import TicketDetailScreen from '../features/attendance/screens/TicketDetailScreen';
+import SignInScreen from '../features/auth/screens/SignInScreen';
 import CalendarScreen from '../features/calendar/screens/CalendarScreen';
+import InviteFixturePickerScreen from '../features/invite/screens/InviteFixturePickerScreen';
+import InviteLandingScreen from '../features/invite/screens/InviteLandingScreen';
+import InviteLinkScreen from '../features/invite/screens/InviteLinkScreen';
+import { useInviteLinks } from '../features/invite/useInviteLinks';
 import MyTeamScreen from '../features/settings/screens/MyTeamScreen';
 import OnboardingScreen from '../features/settings/screens/OnboardingScreen';
+import PrivacyScreen from '../features/settings/screens/PrivacyScreen';
 import SettingsScreen from '../features/settings/screens/SettingsScreen';
 import { selectMyTeamId } from '../features/settings/settingsSlice';
 import TagEditScreen from '../features/tag/screens/TagEditScreen';
@@ -20,11 +26,15 @@ import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
+// Not `presentation: 'modal'`: on iOS that covers dialogs, the snackbar and later screens.
+const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureDirection: 'vertical' };
+
 const RootNavigator = () => {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const hasMyTeam = useSelector(selectMyTeamId) !== null;
   useLifecycleEvents();
+  useInviteLinks();
 
   return (
     <NavigationContainer theme={navigationTheme}>
@@ -39,6 +49,11 @@ const RootNavigator = () => {
             <Stack.Screen name="TicketDetail" component={TicketDetailScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="MyTeam" component={MyTeamScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="SignIn" component={SignInScreen} options={MODAL_OPTIONS} />
+            <Stack.Screen name="InviteFixturePicker" component={InviteFixturePickerScreen} />
+            <Stack.Screen name="InviteLink" component={InviteLinkScreen} />
+            <Stack.Screen name="InviteLanding" component={InviteLandingScreen} />
             <Stack.Screen name="TagList" component={TagListScreen} />
             <Stack.Screen name="TagEdit" component={TagEditScreen} />
           </>

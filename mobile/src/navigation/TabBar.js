@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../theme/ThemeContext';
 import TabBarItem from './TabBarItem';
 
-const TAB_ICONS = { Home: 'home', Records: 'ticket', Stats: 'chart-bar' };
+const TAB_ICONS = { Home: 'home', Records: 'ticket', Stats: 'chart-bar', Friends: 'account-group' };
 
 const TabBar = ({ state, descriptors, navigation, insets }) => {
   const styles = useThemedStyles(createStyles);

@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import RecordsScreen from '../features/attendance/screens/RecordsScreen';
 import HomeScreen from '../features/home/screens/HomeScreen';
+import { usePendingInviteNavigation } from '../features/invite/usePendingInviteNavigation';
+import FriendsScreen from '../features/ranking/screens/FriendsScreen';
 import StatsScreen from '../features/stats/screens/StatsScreen';
 import TabBar from './TabBar';
 
@@ -11,6 +13,7 @@ const renderTabBar = (tabBarProps) => <TabBar {...tabBarProps} />;
 
 const TabNavigator = () => {
   const { t } = useTranslation();
+  usePendingInviteNavigation();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} options={{ title: t('home.title') }} />
@@ -20,6 +23,7 @@ const TabNavigator = () => {
         options={{ title: t('records.title') }}
       />
       <Tab.Screen name="Stats" component={StatsScreen} options={{ title: t('stats.title') }} />
+      <Tab.Screen name="Friends" component={FriendsScreen} options={{ title: t('ranking.tab') }} />
     </Tab.Navigator>
   );
 };

@@ -27,3 +27,19 @@ export const createAttendanceRepository = (jsonDatabase) => ({
 
   removeAttendance: (attendanceId) => jsonDatabase.removeKeys([`attendance:${attendanceId}`]),
 });
+
+export const createAccountRepository = (jsonDatabase) => ({
+  writeAccount: (account) => jsonDatabase.writeEntries([['account', account]]),
+
+  writeRanking: (rows) => jsonDatabase.writeEntries([['ranking', rows]]),
+
+  clearAccount: () => jsonDatabase.removeKeys(['account', 'ranking']),
+});
+
+export const createInviteRepository = (jsonDatabase) => ({
+  writePendingToken: (token) => jsonDatabase.writeEntries([['pendingInviteToken', token]]),
+});
+
+export const createUsageRepository = (jsonDatabase) => ({
+  writeUsage: (usage) => jsonDatabase.writeEntries([['usage', usage]]),
+});

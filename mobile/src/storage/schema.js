@@ -1,6 +1,10 @@
 import { isAttendance, isTag } from '../features/attendance/attendanceShapes';
+import { isStoredAccount } from '../features/auth/accountShapes';
 import { isSchedule, isSeasonIndex, isTeamList } from '../features/fixture/fixtureShapes';
+import { isPendingInviteToken } from '../features/invite/inviteShapes';
+import { isRanking } from '../features/ranking/rankingShapes';
 import { isSettings } from '../features/settings/settingsShape';
+import { isUsage } from '../features/usage/usageShape';
 
 export const SCHEMA_VERSION = 1;
 
@@ -12,6 +16,10 @@ export const ENTRY_TYPES = {
   attendance: { isValid: isAttendance, collection: 'attendances' },
   companion: { isValid: isTag, collection: 'companions' },
   food: { isValid: isTag, collection: 'foods' },
+  account: { isValid: isStoredAccount, isCache: true },
+  ranking: { isValid: isRanking, isCache: true },
+  pendingInviteToken: { isValid: isPendingInviteToken, isCache: true },
+  usage: { isValid: isUsage, isCache: true },
   teams: { isValid: isTeamList, isCache: true },
   seasonIndex: { isValid: isSeasonIndex, isCache: true },
   schedule: { isValid: isSchedule, collection: 'schedules', isCache: true },

@@ -1,16 +1,28 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { attendanceReducer } from '../features/attendance/attendanceSlice';
+import { startAuthListeners } from '../features/auth/authListeners';
+import { authReducer } from '../features/auth/authSlice';
 import { startFixtureListeners } from '../features/fixture/fixtureListeners';
 import { fixtureReducer } from '../features/fixture/fixtureSlice';
+import { startInviteListeners } from '../features/invite/inviteListeners';
+import { inviteReducer } from '../features/invite/inviteSlice';
+import { startRankingListeners } from '../features/ranking/rankingListeners';
+import { rankingReducer } from '../features/ranking/rankingSlice';
 import { startSettingsListeners } from '../features/settings/settingsListeners';
 import { DEFAULT_SETTINGS, settingsReducer } from '../features/settings/settingsSlice';
+import { startUsageListeners } from '../features/usage/usageListeners';
+import { usageReducer } from '../features/usage/usageSlice';
 import { lifecycleReducer } from './lifecycleSlice';
 
 const REDUCERS = {
   attendance: attendanceReducer,
+  auth: authReducer,
   fixture: fixtureReducer,
+  invite: inviteReducer,
   lifecycle: lifecycleReducer,
+  ranking: rankingReducer,
   settings: settingsReducer,
+  usage: usageReducer,
 };
 
 /** Thunks and listeners receive `dependencies` as their extra argument. */
@@ -32,6 +44,10 @@ export const createStore = (dependencies) => {
   const startListeners = () => {
     startSettingsListeners(startListening);
     startFixtureListeners(startListening);
+    startAuthListeners(startListening);
+    startRankingListeners(startListening);
+    startInviteListeners(startListening);
+    startUsageListeners(startListening);
   };
 
   return { store, startListeners };

@@ -19,6 +19,7 @@ export const lightColors = {
   textSecondary: '#5F6368',
   border: '#E5E7EB',
   neutral: '#D5D9DF',
+  avatar: '#E9ECF0',
   error: '#C62828',
 };
 
@@ -35,6 +36,7 @@ export const darkColors = {
   textSecondary: '#A0AAB5',
   border: 'rgba(255, 255, 255, 0.15)',
   neutral: '#3A4049',
+  avatar: '#2B313A',
   error: '#FF6B60',
 };
 

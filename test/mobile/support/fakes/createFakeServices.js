@@ -3,6 +3,8 @@ import { createFakeDatabase } from './fakeDatabase';
 import FakeDatePicker from './FakeDatePicker';
 import { createFakeEventSource } from './fakeEventSource';
 import { createFakeFileSystem } from './fakeFileSystem';
+import { createFakeKeychain } from './fakeKeychain';
+import { createFakeLinks } from './fakeLinks';
 import { createFakePhotoLibrary } from './fakePhotoLibrary';
 import { createFakeSharing } from './fakeSharing';
 import { createFakeViewCapture } from './fakeViewCapture';
@@ -15,6 +17,8 @@ export const createFakeServices = ({ apiUrl, language, now }) => ({
   database: createFakeDatabase(),
   DatePicker: FakeDatePicker,
   fileSystem: createFakeFileSystem(),
+  keychain: createFakeKeychain(),
+  links: createFakeLinks(),
   locale: { getLanguage: () => language },
   network: createFakeEventSource(),
   photoLibrary: createFakePhotoLibrary(),

@@ -8,6 +8,7 @@ import ScrollContent from '../../../components/ScrollContent';
 import Wordmark from '../../../components/Wordmark';
 import { useWriteDispatch } from '../../../store/useWriteDispatch';
 import { spacing } from '../../../theme/theme';
+import PendingInviteBanner from '../../invite/components/PendingInviteBanner';
 import LeagueTeamPicker from '../components/LeagueTeamPicker';
 import { updateSettings } from '../settingsSlice';
 
@@ -34,6 +35,7 @@ const OnboardingScreen = () => {
           </AppText>
           <AppText color="textSecondary">{t('settings.onboardingMessage')}</AppText>
         </View>
+        <PendingInviteBanner />
         <LeagueTeamPicker selectedTeamId={myTeamId} onSelect={setMyTeamId} />
       </ScrollContent>
     </Screen>

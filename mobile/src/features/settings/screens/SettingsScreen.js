@@ -4,6 +4,9 @@ import ListRow from '../../../components/ListRow';
 import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
 import StackHeader from '../../../components/StackHeader';
+import AccountCard from '../../auth/components/AccountCard';
+import AccountSettings from '../../auth/components/AccountSettings';
+import RankingSettings from '../../ranking/components/RankingSettings';
 import DisplaySettings from '../components/DisplaySettings';
 import MyTeamCard from '../components/MyTeamCard';
 
@@ -13,7 +16,9 @@ const SettingsScreen = ({ navigation }) => {
     <Screen>
       <StackHeader title={t('settings.title')} />
       <ScrollContent>
+        <AccountCard />
         <MyTeamCard onPress={() => navigation.navigate('MyTeam')} />
+        <RankingSettings />
         <ListGroup title={t('records.title')}>
           <ListRow
             icon="tag-multiple"
@@ -22,6 +27,7 @@ const SettingsScreen = ({ navigation }) => {
           />
         </ListGroup>
         <DisplaySettings />
+        <AccountSettings />
       </ScrollContent>
     </Screen>
   );
