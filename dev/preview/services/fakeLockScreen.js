@@ -1,0 +1,14 @@
+import { emitPanelEvent, subscribeToPanelEvent } from '../panelEvents';
+
+export const fakeLockScreen = {
+  isAllowed: async () => true,
+  showScore: async (content) => {
+    emitPanelEvent('scoreChanged', content);
+    return true;
+  },
+  hideScore: async () => emitPanelEvent('scoreChanged', null),
+  scheduleStart: async (content) => emitPanelEvent('startScheduled', content),
+  getAutoStartStatus: async () => 'granted',
+  openAutoStartSettings: async () => {},
+  registerTasks: ({ onStop }) => subscribeToPanelEvent('stopPressed', onStop),
+};

@@ -1,0 +1,10 @@
+export const createFakeBackgroundRefresh = () => {
+  let refreshTask;
+  return {
+    registerTask: async (task) => {
+      refreshTask = task;
+    },
+
+    runTask: () => refreshTask(),
+  };
+};
