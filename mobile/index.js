@@ -7,6 +7,7 @@ import { name as appName } from './app.json';
 import { createRuntime } from './src/createRuntime';
 import { appearance } from './src/services/appearance';
 import { appState } from './src/services/appState';
+import { backgroundRefresh } from './src/services/backgroundRefresh';
 import { clock } from './src/services/clock';
 import { database } from './src/services/database';
 import DatePicker from './src/services/datePicker/DatePicker';
@@ -14,17 +15,21 @@ import { fileSystem } from './src/services/fileSystem';
 import { keychain } from './src/services/keychain';
 import { createLinks } from './src/services/links';
 import { locale } from './src/services/locale';
+import { createLockScreen } from './src/services/lockScreen/lockScreen';
 import { createNetwork } from './src/services/network';
+import { createNotifications } from './src/services/notifications';
 import { photoLibrary } from './src/services/photoLibrary';
 import { photoPicker } from './src/services/photoPicker';
 import { sharing } from './src/services/sharing';
 import { systemSettings } from './src/services/systemSettings';
 import { viewCapture } from './src/services/viewCapture';
+import { createWidget } from './src/services/widget/widget';
 
 const runtime = createRuntime({
   apiUrl: API_URL,
   appearance,
   appState,
+  backgroundRefresh,
   clock,
   database,
   DatePicker,
@@ -32,12 +37,15 @@ const runtime = createRuntime({
   keychain,
   links: createLinks(),
   locale,
+  lockScreen: createLockScreen(),
   network: createNetwork(API_URL),
+  notifications: createNotifications(),
   photoLibrary,
   photoPicker,
   sharing,
   systemSettings,
   viewCapture,
+  widget: createWidget(),
 });
 
 const Root = () => <App runtime={runtime} />;

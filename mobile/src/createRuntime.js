@@ -2,6 +2,7 @@ import { toKstDate } from '@buzzerlog/common/kstDate';
 import { createApiClient } from './api/apiClient';
 import { applyDisplaySettings } from './features/settings/settingsListeners';
 import { createI18n } from './i18n/createI18n';
+import { registerBackgroundTasks } from './registerBackgroundTasks';
 import { createJsonDatabase } from './storage/jsonDatabase';
 import { createPhotoRepository } from './storage/photoRepository';
 import { readStoredState } from './storage/readStoredState';
@@ -69,5 +70,6 @@ export const createRuntime = (services) => {
     return isLoaded();
   };
 
+  registerBackgroundTasks({ services, store, loadStoredState });
   return { services, store, i18n, loadStoredState };
 };

@@ -8,10 +8,14 @@ import { createFakeSharing } from './createFakeSharing';
 import { createFakeViewCapture } from './createFakeViewCapture';
 import { fakeAppearance } from './fakeAppearance';
 import { fakeAppState } from './fakeAppState';
+import { fakeBackgroundRefresh } from './fakeBackgroundRefresh';
 import FakeDatePicker from './FakeDatePicker';
 import { fakeLinks } from './fakeLinks';
 import { fakeLocale } from './fakeLocale';
+import { fakeLockScreen } from './fakeLockScreen';
+import { fakeNotifications } from './fakeNotifications';
 import { fakeSystemSettings } from './fakeSystemSettings';
+import { fakeWidget } from './fakeWidget';
 
 /** Returns a browser implementation of each service that mobile/index.js gives the app. */
 export const createFakeServices = async ({ apiPath, fonts, offlineCookie, storageName }) => {
@@ -32,6 +36,10 @@ export const createFakeServices = async ({ apiPath, fonts, offlineCookie, storag
     keychain: createFakeKeychain(storageName),
     links: fakeLinks,
     locale: fakeLocale,
+    widget: fakeWidget,
+    lockScreen: fakeLockScreen,
+    notifications: fakeNotifications,
+    backgroundRefresh: fakeBackgroundRefresh,
     DatePicker: FakeDatePicker,
   };
 };

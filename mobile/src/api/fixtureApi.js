@@ -6,6 +6,9 @@ export const createFixtureApi = (httpClient) => ({
 
   getSeasonIndex: async () => readResponseBody(await httpClient.get('/seasons'), isSeasonIndex),
 
+  getFixturesOnDate: async (date) =>
+    readResponseBody(await httpClient.get('/fixtures', { params: { date } }), isFixtureList),
+
   getSchedule: async (season) => {
     const response = await httpClient.get('/fixtures', { params: { season } });
     return {

@@ -9,6 +9,7 @@ import * as home from './translations/home';
 import * as invite from './translations/invite';
 import * as privacy from './translations/privacy';
 import * as ranking from './translations/ranking';
+import * as liveScore from './translations/liveScore';
 import * as records from './translations/records';
 import * as settings from './translations/settings';
 import * as share from './translations/share';
@@ -17,6 +18,7 @@ import * as sticker from './translations/sticker';
 import * as storage from './translations/storage';
 import * as tag from './translations/tag';
 import * as ticket from './translations/ticket';
+import * as widget from './translations/widget';
 
 // Each section exports `en` and `ko` with the same keys; `t('home.title')` reads section `home`.
 const SECTIONS = {
@@ -31,6 +33,7 @@ const SECTIONS = {
   invite,
   privacy,
   ranking,
+  liveScore,
   records,
   settings,
   share,
@@ -39,6 +42,7 @@ const SECTIONS = {
   storage,
   tag,
   ticket,
+  widget,
 };
 
 const collectSections = (language) => ({

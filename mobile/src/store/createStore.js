@@ -12,6 +12,8 @@ import { startSettingsListeners } from '../features/settings/settingsListeners';
 import { DEFAULT_SETTINGS, settingsReducer } from '../features/settings/settingsSlice';
 import { startUsageListeners } from '../features/usage/usageListeners';
 import { usageReducer } from '../features/usage/usageSlice';
+import { startWidgetListeners } from '../features/widget/widgetListeners';
+import { widgetReducer } from '../features/widget/widgetSlice';
 import { lifecycleReducer } from './lifecycleSlice';
 
 const REDUCERS = {
@@ -22,6 +24,7 @@ const REDUCERS = {
   lifecycle: lifecycleReducer,
   ranking: rankingReducer,
   settings: settingsReducer,
+  widget: widgetReducer,
   usage: usageReducer,
 };
 
@@ -44,6 +47,7 @@ export const createStore = (dependencies) => {
   const startListeners = () => {
     startSettingsListeners(startListening);
     startFixtureListeners(startListening);
+    startWidgetListeners(startListening);
     startAuthListeners(startListening);
     startRankingListeners(startListening);
     startInviteListeners(startListening);

@@ -1,3 +1,4 @@
+import { createFakeBackgroundRefresh } from './fakeBackgroundRefresh';
 import { createFakeClock } from './fakeClock';
 import { createFakeDatabase } from './fakeDatabase';
 import FakeDatePicker from './FakeDatePicker';
@@ -5,14 +6,18 @@ import { createFakeEventSource } from './fakeEventSource';
 import { createFakeFileSystem } from './fakeFileSystem';
 import { createFakeKeychain } from './fakeKeychain';
 import { createFakeLinks } from './fakeLinks';
+import { createFakeLockScreen } from './fakeLockScreen';
+import { createFakeNotifications } from './fakeNotifications';
 import { createFakePhotoLibrary } from './fakePhotoLibrary';
 import { createFakeSharing } from './fakeSharing';
 import { createFakeViewCapture } from './fakeViewCapture';
+import { createFakeWidget } from './fakeWidget';
 
 export const createFakeServices = ({ apiUrl, language, now }) => ({
   apiUrl,
   appearance: { setColorScheme: jest.fn() },
   appState: createFakeEventSource(),
+  backgroundRefresh: createFakeBackgroundRefresh(),
   clock: createFakeClock(now),
   database: createFakeDatabase(),
   DatePicker: FakeDatePicker,
@@ -20,10 +25,13 @@ export const createFakeServices = ({ apiUrl, language, now }) => ({
   keychain: createFakeKeychain(),
   links: createFakeLinks(),
   locale: { getLanguage: () => language },
+  lockScreen: createFakeLockScreen(),
   network: createFakeEventSource(),
+  notifications: createFakeNotifications(),
   photoLibrary: createFakePhotoLibrary(),
   photoPicker: { pickPhoto: jest.fn(async () => null) },
   sharing: createFakeSharing(),
   systemSettings: { openAppSettings: jest.fn(async () => {}) },
   viewCapture: createFakeViewCapture(),
+  widget: createFakeWidget(),
 });
