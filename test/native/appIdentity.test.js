@@ -25,6 +25,8 @@ test('both projects have the application id com.buzzerlog', () => {
   assert.deepEqual(findXcodeSettings('PRODUCT_BUNDLE_IDENTIFIER'), [
     'com.buzzerlog',
     'com.buzzerlog',
+    'com.buzzerlog.widgets',
+    'com.buzzerlog.widgets',
   ]);
   assert.equal(findInFile(BUILD_GRADLE, /applicationId "(.+)"/), 'com.buzzerlog');
 });
@@ -32,7 +34,7 @@ test('both projects have the application id com.buzzerlog', () => {
 test('both projects have the version of mobile/package.json', () => {
   const { version } = readJson('package.json');
 
-  assert.deepEqual(findXcodeSettings('MARKETING_VERSION'), [version, version]);
+  assert.deepEqual(findXcodeSettings('MARKETING_VERSION'), [version, version, version, version]);
   assert.equal(findInFile(BUILD_GRADLE, /versionName "(.+)"/), version);
 });
 

@@ -15,6 +15,10 @@ const { project, dependencies } = JSON.parse(
 const nativePackageNames = Object.keys(readJson('package.json').dependencies).filter(
   (packageName) => existsSync(resolveMobilePath('../node_modules', packageName, 'android')),
 );
+const expectedPackageNames = {
+  android: nativePackageNames,
+  ios: nativePackageNames.filter((packageName) => packageName !== 'react-native-android-widget'),
+};
 
 test('the React Native CLI finds both projects', () => {
   assert.equal(project.android.packageName, 'com.buzzerlog');
@@ -27,6 +31,6 @@ for (const platform of ['android', 'ios']) {
       (packageName) => dependencies[packageName].platforms[platform],
     );
 
-    assert.deepEqual(linkedPackageNames, nativePackageNames);
+    assert.deepEqual(linkedPackageNames, expectedPackageNames[platform]);
   });
 }

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import {
   findXmlElements,
+  listBuildPhaseFiles,
+  listFiles,
   readInfoPlist,
   readInfoPlistStrings,
   readJson,
@@ -17,18 +19,6 @@ const ASSET_CATALOG = 'ios/BuzzerLog/Images.xcassets';
 const PNG_COLOR_TYPE_RGB = 2;
 
 const xcodeObjects = readXcodeObjects();
-
-const listFiles = (directory, pattern) =>
-  readdirSync(resolveMobilePath(directory))
-    .filter((fileName) => pattern.test(fileName))
-    .sort();
-
-const listBuildPhaseFiles = (phaseType) =>
-  Object.values(xcodeObjects)
-    .find(({ isa }) => isa === phaseType)
-    .files.map((id) => xcodeObjects[xcodeObjects[id].fileRef])
-    .map((file) => file.name ?? file.path)
-    .sort();
 
 const listReferencedPaths = (node, parentPath) => {
   const nodePath = path.join(parentPath, node.path ?? '');
@@ -44,26 +34,30 @@ const listPermissionKeys = (entries) =>
 
 const fontFiles = listFiles('assets/fonts', /\.[ot]tf$/);
 
-test('every file in the BuzzerLog group exists', () => {
-  const group = Object.values(xcodeObjects).find(
-    ({ isa, name }) => isa === 'PBXGroup' && name === 'BuzzerLog',
-  );
-  const filePaths = listReferencedPaths(group, resolveMobilePath('ios'));
+for (const groupName of ['BuzzerLog', 'BuzzerLogWidgets', 'Shared']) {
+  test(`every file in the ${groupName} group exists`, () => {
+    const group = Object.values(xcodeObjects).find(
+      (node) => node.isa === 'PBXGroup' && (node.name ?? node.path) === groupName,
+    );
+    const filePaths = listReferencedPaths(group, resolveMobilePath('ios'));
 
-  assert.deepEqual(
-    filePaths.filter((filePath) => !existsSync(filePath)),
-    [],
-  );
-});
+    assert.deepEqual(
+      filePaths.filter((filePath) => !existsSync(filePath)),
+      [],
+    );
+  });
+}
 
-test('the target compiles every Swift file', () => {
-  assert.deepEqual(
-    listBuildPhaseFiles('PBXSourcesBuildPhase'),
-    listFiles('ios/BuzzerLog', /\.swift$/),
-  );
-});
+for (const targetName of ['BuzzerLog', 'BuzzerLogWidgets']) {
+  test(`${targetName} compiles its own and the shared source files`, () => {
+    assert.deepEqual(
+      listBuildPhaseFiles(targetName, 'PBXSourcesBuildPhase'),
+      [targetName, 'Shared'].flatMap((name) => listFiles(`ios/${name}`, /\.(m|swift)$/)).sort(),
+    );
+  });
+}
 
-test('the target copies every font and resource', () => {
+test('the app copies every font and resource', () => {
   const expectedFiles = [
     ...listFiles('assets/fonts', /\.(otf|ttf|txt)$/),
     'Images.xcassets',
@@ -72,7 +66,10 @@ test('the target copies every font and resource', () => {
     'PrivacyInfo.xcprivacy',
   ];
 
-  assert.deepEqual(listBuildPhaseFiles('PBXResourcesBuildPhase'), expectedFiles.sort());
+  assert.deepEqual(
+    listBuildPhaseFiles('BuzzerLog', 'PBXResourcesBuildPhase'),
+    expectedFiles.sort(),
+  );
 });
 
 test('Info.plist registers the icon font and every text font', () => {

@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parse as parseXcodeProject } from '@bacons/xcode/json';
 import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
@@ -22,7 +22,9 @@ export const findXmlElements = (filePath, tagName) => {
   return [...parser.parseFromString(readText(filePath), 'text/xml').getElementsByTagName(tagName)];
 };
 
-export const readInfoPlist = () => plist.parse(readText('ios/BuzzerLog/Info.plist'));
+export const readPlist = (filePath) => plist.parse(readText(filePath));
+
+export const readInfoPlist = () => readPlist('ios/BuzzerLog/Info.plist');
 
 export const readInfoPlistStrings = (language) => {
   const content = readText(`ios/BuzzerLog/${language}.lproj/InfoPlist.strings`);
@@ -47,4 +49,28 @@ export const readPngHeader = (filePath) => {
     height: content.readUInt32BE(20),
     colorType: content[25],
   };
+};
+
+export const listFiles = (directory, pattern) =>
+  readdirSync(resolveMobilePath(directory))
+    .filter((fileName) => pattern.test(fileName))
+    .sort();
+
+/** Returns the first capture group of every match of the global `pattern` in the file. */
+export const findAllInFile = (filePath, pattern) =>
+  [...readText(filePath).matchAll(pattern)].map(([, capture]) => capture);
+
+export const findXcodeTarget = (targetName) =>
+  Object.values(readXcodeObjects()).find(
+    ({ isa, name }) => isa === 'PBXNativeTarget' && name === targetName,
+  );
+
+export const listBuildPhaseFiles = (targetName, phaseType) => {
+  const objects = readXcodeObjects();
+  return findXcodeTarget(targetName)
+    .buildPhases.map((id) => objects[id])
+    .find(({ isa }) => isa === phaseType)
+    .files.map((id) => objects[objects[id].fileRef])
+    .map((file) => file.name ?? file.path)
+    .sort();
 };

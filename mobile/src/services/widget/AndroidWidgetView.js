@@ -116,12 +116,12 @@ const createStyles = (entry, scale) => {
       borderWidth: 1,
       borderColor: palette.accent,
     },
-    headline: buildFont(fonts.display, 38, palette.accent),
-    title: buildFont(fonts.bold, 14, palette.text),
-    wideTitle: { ...buildFont(fonts.bold, 16, palette.text), marginLeft: 8 * scale },
+    headline: buildFont(fonts.display, 36, palette.accent),
+    title: buildFont(fonts.bold, 13, palette.text),
+    wideTitle: { ...buildFont(fonts.bold, 15, palette.text), marginLeft: 8 * scale },
     detail: buildFont(fonts.regular, 12, palette.textSecondary),
     disc: buildCircle(96, palette.accent),
-    discText: buildFont(fonts.display, 26, palette.background),
+    discText: buildFont(fonts.display, 24, palette.background),
   };
 };
 
