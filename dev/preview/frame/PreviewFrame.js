@@ -1,5 +1,7 @@
 import DataPanel from './DataPanel';
+import LockScreenPanel from './LockScreenPanel';
 import NetworkPanel from './NetworkPanel';
+import WidgetPanel from './WidgetPanel';
 
 // The iframe loads this same page at phone width, where it renders the app alone. The app's window
 // dimensions and modals are then those of the frame.
@@ -11,8 +13,14 @@ const PreviewFrame = ({ config }) => (
         <h1>BuzzerLog</h1>
         <p>Browser preview of the phone app</p>
       </header>
-      <DataPanel isSampleData={config.isSampleData} />
-      <NetworkPanel offlineCookie={config.offlineCookie} />
+      <div className="panel-column">
+        <WidgetPanel />
+        <LockScreenPanel />
+      </div>
+      <div className="panel-column">
+        <DataPanel isSampleData={config.isSampleData} />
+        <NetworkPanel offlineCookie={config.offlineCookie} />
+      </div>
     </aside>
   </main>
 );

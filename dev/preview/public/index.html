@@ -6,6 +6,7 @@
     <title>BuzzerLog</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="/preview.css" />
+    <link rel="stylesheet" href="/gameDay.css" />
   </head>
   <body>
     <div id="root"><p id="status">Loading BuzzerLog…</p></div>

@@ -27,7 +27,8 @@ body {
   flex: 1;
   align-items: center;
   justify-content: center;
-  gap: 40px;
+  gap: 24px;
+  min-width: 0;
   background: light-dark(#eef0f3, #0d0d0d);
   color: light-dark(#111111, #ffffff);
   font:
@@ -45,10 +46,43 @@ body {
 
 .side-panel {
   display: grid;
-  gap: 12px;
-  width: 260px;
-  max-height: 100vh;
+  grid-template-columns: minmax(0, 372px);
+  align-items: start;
+  gap: 12px 24px;
+  max-height: calc(100vh - 28px);
   overflow-y: auto;
+}
+
+@media (width >= 1130px) {
+  .side-panel {
+    grid-template-columns: 372px 280px;
+  }
+}
+
+.side-panel header {
+  grid-column: 1 / -1;
+}
+
+.panel-column {
+  display: flex;
+  flex-direction: column;
+  gap: 12px;
+}
+
+.side-panel strong {
+  font-family: Pretendard-Bold, sans-serif;
+  font-weight: normal;
+}
+
+.side-panel button {
+  min-height: 44px;
+  padding: 8px 12px;
+  border: 1px solid light-dark(#e5e7eb, #393939);
+  border-radius: 12px;
+  background: light-dark(#f5f7fa, #242424);
+  color: inherit;
+  font: inherit;
+  cursor: pointer;
 }
 
 .side-panel h1 {
