@@ -1,15 +1,17 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin cannot map MD3DarkTheme, so importing that would bundle all of Paper.
+import { configureFonts, DefaultTheme as PaperDefaultTheme } from 'react-native-paper';
 import { darkColors, fonts, lightColors } from './theme';
 
 export const createPaperTheme = ({ colors, isDark }) => {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const inverseColors = isDark ? lightColors : darkColors;
   return {
-    ...baseTheme,
+    ...PaperDefaultTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: fonts.regular, letterSpacing: 0 } }),
     colors: {
-      ...baseTheme.colors,
+      ...PaperDefaultTheme.colors,
+      surfaceVariant: colors.neutral,
       primary: colors.accentText,
       backdrop: colors.backdrop,
       inverseSurface: inverseColors.inset,

@@ -33,8 +33,9 @@ const CalendarDay = ({ date, today, entry }) => {
   }
 
   const { fixture, opponent, attendance } = entry;
-  const unloggedCaption = date >= today ? formatTipoffTime(fixture) : t('calendar.log');
-  const caption = result ? t(`attendance.result.${result}`) : unloggedCaption;
+  const isUndecided = attendance ? result === 'pending' : date >= today;
+  const captionKey = attendance ? `attendance.result.${result}` : 'calendar.log';
+  const caption = isUndecided ? formatTipoffTime(fixture) : t(captionKey);
 
   const handlePress = () => {
     if (attendance) {
