@@ -1,21 +1,29 @@
-import { ConfigError, loadConfig } from '../server/src/config.js';
-
-const MAX_PORT = 65535;
+import { readVariables } from '../server/src/config.js';
+import { CONFIG_VARIABLES, PORT_RULE } from '../server/src/configVariables.js';
 
 const DEFAULT_ENVIRONMENT = {
   DATABASE_URL: 'postgres://buzzerlog:buzzerlog@127.0.0.1:5432/postgres',
+  MAIL_FROM: 'BuzzerLog <no-reply@buzzerlog.example>',
+  AUTH_CODE_SECRET: 'development-secret-0123456789abcdef',
   LOG_LEVEL: 'warn',
-  // Not 8081, where Metro serves the phone app.
-  PREVIEW_PORT: '8090',
 };
 
-/** Returns the backend configuration with local defaults, plus `previewPort`. */
+const DEV_VARIABLES = {
+  ...CONFIG_VARIABLES,
+  publicUrl: { ...CONFIG_VARIABLES.publicUrl, isRequired: false },
+  smtpUrl: { ...CONFIG_VARIABLES.smtpUrl, isRequired: false },
+  // Not 8081, where Metro serves the phone app.
+  previewPort: { name: 'PREVIEW_PORT', defaultValue: 8090, ...PORT_RULE },
+};
+
+/**
+ * Returns the backend configuration with local defaults, plus `previewPort`. `publicUrl` and
+ * `smtpUrl` are null if unset, because their defaults are servers that startStack starts.
+ */
 export const loadDevConfig = (environment) => {
   const setVariables = Object.entries(environment).filter(([, value]) => value);
-  const variables = { ...DEFAULT_ENVIRONMENT, ...Object.fromEntries(setVariables) };
-  const previewPort = Number(variables.PREVIEW_PORT);
-  if (!Number.isInteger(previewPort) || previewPort < 0 || previewPort > MAX_PORT) {
-    throw new ConfigError(`PREVIEW_PORT is invalid: expected an integer from 0 to ${MAX_PORT}`);
-  }
-  return { ...loadConfig(variables), previewPort };
+  return readVariables(
+    { ...DEFAULT_ENVIRONMENT, ...Object.fromEntries(setVariables) },
+    DEV_VARIABLES,
+  );
 };

@@ -8,9 +8,10 @@ import {
 import { TEAMS } from '../server/src/features/team/teams.js';
 import { createDatabase } from './createDatabase.js';
 import { generateSampleFixtures } from './sampleSeasons/generateSampleFixtures.js';
+import { seedAccounts } from './testAccounts.js';
 
 // A `seed` has `fixturePaths` (record files or directories) or `fixtures` (import rows). With
-// neither, it selects the sample seasons as of its timestamp `now`.
+// neither, it selects the sample seasons as of its timestamp `now`. It can also have `accounts`.
 export const isSampleSeed = ({ fixturePaths, fixtures }) => !fixturePaths && !fixtures;
 
 const importSeed = (database, { fixturePaths, fixtures, now }) =>
@@ -32,6 +33,7 @@ export const prepareDatabase = async ({ serverUrl, name, seed }) => {
   const database = connectDatabase(databaseUrl);
   try {
     await importSeed(database, seed);
+    await seedAccounts(database, seed.accounts ?? []);
   } finally {
     await database.close();
   }

@@ -1,22 +1,48 @@
+import { HOUR_MS } from '@buzzerlog/common/kstDate';
 import Fastify, { LogController } from 'fastify';
 import { connectDatabase } from './database/connectDatabase.js';
+import { registerAppLinkRoutes } from './features/appLink/appLinkRoutes.js';
+import { registerAuthRoutes } from './features/auth/authRoutes.js';
+import { createMailer } from './features/auth/createMailer.js';
+import { createUserAuthorizationHook } from './features/auth/userAuthorization.js';
 import { createFixtureCache } from './features/fixture/fixtureCache.js';
 import { registerFixtureRoutes } from './features/fixture/fixtureRoutes.js';
 import { registerFixtureImportRoutes } from './features/fixtureImport/fixtureImportRoutes.js';
 import { registerHealthRoutes } from './features/health/healthRoutes.js';
+import { registerInviteRoutes } from './features/invite/inviteRoutes.js';
+import { purgeExpiredRows } from './features/purge/purgeExpiredRows.js';
+import { registerRankingRoutes } from './features/ranking/rankingRoutes.js';
 import { registerTeamRoutes } from './features/team/teamRoutes.js';
+import { registerUsageRoutes } from './features/usage/usageRoutes.js';
+import { allowEmptyJsonBody } from './http/allowEmptyJsonBody.js';
 import { handleError, handleMalformedUrl, handleNotFound } from './http/errorHandlers.js';
 import { LOG_SERIALIZERS } from './http/logSerializers.js';
-import { setSecurityHeaders } from './http/securityHeaders.js';
+import { registerRateLimit } from './http/rateLimit.js';
+import { disableCaching, setSecurityHeaders } from './http/securityHeaders.js';
+import { schedulePeriodicTask } from './schedulePeriodicTask.js';
 
 const BODY_LIMIT_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
+
+// The rate limit covers only these routes: it would cost as much as serving a cached fixture list.
+const registerUncachedRoutes = async (app, services) => {
+  app.decorateRequest('userId', null);
+  app.addHook('onRequest', disableCaching);
+  await registerRateLimit(app);
+
+  app.register(registerAuthRoutes, services);
+  app.register(registerRankingRoutes, services);
+  app.register(registerInviteRoutes, services);
+  app.register(registerUsageRoutes, services);
+};
 
 /** Builds the Fastify application. It owns its services and closes them in `app.close()`. */
 export const buildApp = (config, { logStream } = {}) => {
   const app = Fastify({
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.trustedProxies ?? false,
+    ajv: { customOptions: { coerceTypes: false } },
     frameworkErrors: handleMalformedUrl,
     logger: { level: config.logLevel, serializers: LOG_SERIALIZERS, stream: logStream },
     logController: new LogController({ disableRequestLogging: true }),
@@ -27,9 +53,16 @@ export const buildApp = (config, { logStream } = {}) => {
   });
 
   const database = connectDatabase(config.databaseUrl, { logger: app.log });
-  const services = { config, database, fixtureCache: createFixtureCache(database) };
+  const services = {
+    config,
+    database,
+    fixtureCache: createFixtureCache(database),
+    mailer: createMailer(config),
+    requireUser: createUserAuthorizationHook(database),
+  };
   app.addHook('onClose', () => database.close());
 
+  allowEmptyJsonBody(app);
   app.addHook('onRequest', setSecurityHeaders);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);
@@ -38,5 +71,13 @@ export const buildApp = (config, { logStream } = {}) => {
   app.register(registerTeamRoutes);
   app.register(registerFixtureRoutes, services);
   app.register(registerFixtureImportRoutes, services);
+  app.register(registerAppLinkRoutes, services);
+  app.register(registerUncachedRoutes, services);
+
+  schedulePeriodicTask(app, {
+    name: 'purge',
+    intervalMs: HOUR_MS,
+    runTask: () => purgeExpiredRows(database),
+  });
   return app;
 };

@@ -2,8 +2,8 @@
 export class ApiError extends Error {
   name = 'ApiError';
 
-  constructor(code, message) {
-    super(message);
+  constructor(code, message, options) {
+    super(message, options);
     this.code = code;
   }
 }

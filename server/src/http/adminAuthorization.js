@@ -1,14 +1,10 @@
-import { createHash, timingSafeEqual } from 'node:crypto';
+import { timingSafeEqual } from 'node:crypto';
 import { ApiError } from './ApiError.js';
-
-// timingSafeEqual needs inputs of equal length.
-const hashToken = (token) => createHash('sha256').update(token).digest();
-
-const getBearerToken = (request) =>
-  request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1] ?? '';
+import { getBearerToken, hashToken } from './bearerToken.js';
 
 /** Returns an `onRequest` hook, so that a request is refused before its body is read. */
 export const createAdminAuthorizationHook = (adminToken) => {
+  // timingSafeEqual needs inputs of equal length.
   const expectedHash = hashToken(adminToken);
   return async (request) => {
     if (!timingSafeEqual(hashToken(getBearerToken(request)), expectedHash)) {

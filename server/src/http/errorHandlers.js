@@ -2,12 +2,18 @@ import { HTTP_STATUS_BY_ERROR_CODE } from '@buzzerlog/common/errorCodes';
 import { DatabaseUnavailableError } from '../database/DatabaseUnavailableError.js';
 import { ApiError } from './ApiError.js';
 
+const FOREIGN_KEY_VIOLATION_CODE = '23503';
+
 const toApiError = (error, request) => {
   if (error instanceof ApiError) {
     return error;
   }
   if (error instanceof DatabaseUnavailableError) {
     return new ApiError('UNAVAILABLE', 'the database is unavailable');
+  }
+  // Users and sessions are the only referenced rows that are ever deleted.
+  if (error.code === FOREIGN_KEY_VIOLATION_CODE) {
+    return new ApiError('UNAUTHORIZED', 'the bearer token was revoked during the request');
   }
   if (error.statusCode === 413) {
     return new ApiError(

@@ -10,5 +10,10 @@ const getStackFrames = ({ stack = '', message }) =>
 
 export const LOG_SERIALIZERS = {
   req: (request) => ({ method: request.method, route: request.routeOptions?.url }),
-  err: (error) => ({ type: error.name, code: error.code, stack: getStackFrames(error) }),
+  err: (error) => ({
+    type: error.name,
+    code: error.code,
+    causeCode: error.cause?.code,
+    stack: getStackFrames(error),
+  }),
 };

@@ -11,3 +11,8 @@ export const setSecurityHeaders = (request, reply, done) => {
   reply.headers(SECURITY_HEADERS);
   done();
 };
+
+export const disableCaching = (request, reply, done) => {
+  reply.header('cache-control', 'no-store');
+  done();
+};

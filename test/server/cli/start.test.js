@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildFixture } from '../../fakeServer/buildFixture.js';
-import { executeCommand, spawnCommand } from '../support/spawnCommand.js';
+import { executeCommand } from '../support/spawnCommand.js';
+import { spawnTestServer } from '../support/spawnTestServer.js';
 import { createTestDatabase } from '../support/testDatabase.js';
-import { ADMIN_TOKEN, putFixtures, startTestServer } from '../support/testServer.js';
+import { prepareServerEnvironment, putFixtures, startTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
-
-const PORT_PATTERN = /listening on port (\d+)/;
 
 const { database, databaseUrl } = await createTestDatabase();
 
@@ -25,22 +24,13 @@ test('start exits with the name of a missing variable', async () => {
 
 test('start names PORT when it is in use', async (context) => {
   const { url } = await startTestServer(context, databaseUrl);
-  const { stderr } = await executeCommand('start', {
-    DATABASE_URL: databaseUrl,
-    PORT: new URL(url).port,
-  });
+  const { environment } = await prepareServerEnvironment(context, databaseUrl);
+  const { stderr } = await executeCommand('start', { ...environment, PORT: new URL(url).port });
   assert.equal(stderr, 'cannot listen on HOST and PORT (EADDRINUSE)\n');
 });
 
 test('SIGTERM lets a request in progress finish before a clean exit', async (context) => {
-  const { child, output, result } = spawnCommand('start', {
-    DATABASE_URL: databaseUrl,
-    PORT: '0',
-    ADMIN_TOKEN,
-  });
-  context.after(() => child.kill('SIGKILL'));
-  await waitUntil(() => PORT_PATTERN.test(output.stdout));
-  const url = `http://127.0.0.1:${PORT_PATTERN.exec(output.stdout)[1]}`;
+  const { url, child, output, result } = await spawnTestServer(context, databaseUrl);
 
   let pendingResponse;
   await database.runTransaction(async (transaction) => {

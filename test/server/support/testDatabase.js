@@ -6,6 +6,14 @@ import { connectDatabase } from '../../../server/src/database/connectDatabase.js
 import { migrateDatabase } from '../../../server/src/database/migrateDatabase.js';
 import { selectSeasonFixtures } from '../../../server/src/features/fixture/fixtureQueries.js';
 
+const TIMESTAMP_COLUMNS = [
+  ['sign_in_codes', 'created_at'],
+  ['sign_in_failures', 'created_at'],
+  ['sessions', 'last_used_at'],
+  ['invites', 'created_at'],
+  ['invites', 'expires_at'],
+];
+
 /** Creates a database for one test file and drops it after the file's tests. */
 export const createTestDatabase = async ({ isMigrated = true } = {}) => {
   const target = {
@@ -32,3 +40,17 @@ export const selectFixtures = async (database, season = '2026-27') =>
 
 export const selectStatusById = async (database) =>
   Object.fromEntries((await selectFixtures(database)).map(({ id, status }) => [id, status]));
+
+/** Simulates the passing of `interval`, such as `10 minutes`, by moving timestamps back. */
+export const advanceDatabaseTime = async (database, interval) => {
+  for (const [table, column] of TIMESTAMP_COLUMNS) {
+    await database.query(`UPDATE ${table} SET ${column} = ${column} - $1::interval`, [interval]);
+  }
+};
+
+export const countRows = async (database, table) =>
+  (await database.query(`SELECT FROM ${table}`)).rowCount;
+
+/** Returns the rows of every table as text. */
+export const dumpDatabase = async (database) =>
+  (await database.query("SELECT schema_to_xml('public', true, false, '') AS dump")).rows[0].dump;

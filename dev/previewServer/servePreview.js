@@ -1,14 +1,11 @@
-import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import express from 'express';
-import { createProxyMiddleware } from 'http-proxy-middleware';
 import { createConnectMiddleware } from 'metro';
 import { createMetroConfig } from './createMetroConfig.js';
+import { API_PATH, proxyBackend } from './proxyBackend.js';
 
-const HOST = '127.0.0.1';
-const API_PATH = '/api';
 const BUNDLE_PATH = '/dev/preview/index.bundle?platform=web&dev=true';
 const PUBLIC_DIRECTORY = path.resolve(import.meta.dirname, '../preview/public');
 const ICON_FONT_PATH = createRequire(import.meta.url).resolve(
@@ -24,18 +21,25 @@ const listFonts = () =>
     .filter((fileName) => /\.(otf|ttf)$/.test(fileName))
     .map((fileName) => ({ family: path.parse(fileName).name, url: `/fonts/${fileName}` }));
 
-const createPreviewApp = ({ backendUrl, storageName, isSampleData }) => {
-  const offlineCookie = `${storageName}_offline=true`;
-  const dropOfflineRequest = (request, response, next) => {
-    if (request.headers.cookie?.split('; ').includes(offlineCookie)) {
-      response.destroy();
-    } else {
-      next();
-    }
-  };
+const formatInbox = (mails) =>
+  mails
+    .map(({ recipients, subject, text }) => `To: ${recipients}\nSubject: ${subject}\n\n${text}`)
+    .reverse()
+    .join('\n----------\n\n') || 'No mail yet. Request a sign-in code, then reload this page.';
 
+/**
+ * Serves the browser preview on `server`, and `backendUrl` under the same origin. `storageName`
+ * names the browser's IndexedDB databases. `buildBundle` runs the slow first build ahead of a page.
+ */
+export const servePreview = async (
+  server,
+  { previewUrl, backendUrl, mails, storageName, isSampleData, shouldWatchFiles },
+) => {
+  const offlineCookie = `${storageName}_offline=true`;
   const app = express();
-  app.use(API_PATH, dropOfflineRequest, createProxyMiddleware({ target: backendUrl }));
+  server.on('request', app);
+
+  proxyBackend({ app, server, backendUrl, offlineCookie });
   app.use(express.static(PUBLIC_DIRECTORY));
   app.use('/fonts', ...FONT_DIRECTORIES.map((directory) => express.static(directory)));
   app.get('/preview.js', (request, response) => response.redirect(BUNDLE_PATH));
@@ -48,28 +52,15 @@ const createPreviewApp = ({ backendUrl, storageName, isSampleData }) => {
       storageName,
     }),
   );
-  return app;
-};
-
-/**
- * Serves the browser preview, and `backendUrl` under the same origin. `storageName` names the
- * browser's IndexedDB databases. `buildBundle` runs the slow first build before a page needs it.
- */
-export const startPreviewServer = async ({ port, shouldWatchFiles, ...appOptions }) => {
-  const app = createPreviewApp(appOptions);
-  // Listen first, so that a port in use fails before Metro starts its workers.
-  const server = app.listen(port, HOST);
-  await once(server, 'listening');
-  const url = `http://${HOST}:${server.address().port}`;
+  app.get('/mail', (request, response) => response.type('text').send(formatInbox(mails)));
+  // An invite link opens the app, as a verified app link does on a phone.
+  app.get('/invite/:token', (request, response) => response.redirect(`/#${request.path}`));
 
   const metro = await createConnectMiddleware(createMetroConfig(), { watch: shouldWatchFiles });
   app.use(metro.middleware);
 
-  const buildBundle = () => fetch(`${url}${BUNDLE_PATH}`, { method: 'HEAD' });
-  const stopServer = async () => {
-    server.close();
-    server.closeAllConnections();
-    await metro.end();
+  return {
+    buildBundle: () => fetch(`${previewUrl}${BUNDLE_PATH}`, { method: 'HEAD' }),
+    stopBundler: () => metro.end(),
   };
-  return { url, buildBundle, stop: stopServer };
 };
