@@ -12,8 +12,20 @@ export const createFakeFileSystem = async (storageName) => {
     registerFile(path, blob);
   }
 
+  const listPaths = (path) =>
+    [...filesByPath.keys()].filter(
+      (filePath) => filePath === path || filePath.startsWith(`${path}/`),
+    );
+
+  const writeFile = async (path, contents, type = '') => {
+    const blob = new Blob([contents], { type });
+    await idb.set(path, blob, store);
+    registerFile(path, blob);
+  };
+
   return {
     documentDirectory: '/documents',
+    cacheDirectory: '/caches',
 
     // A directory is only a path prefix here.
     makeDirectory: async () => {},
@@ -24,15 +36,22 @@ export const createFakeFileSystem = async (storageName) => {
       }
       // Copy the bytes: a chosen File only refers to the original, which the user may delete.
       const source = filesByPath.get(sourcePath).blob;
-      const blob = new Blob([await source.arrayBuffer()], { type: source.type });
-      await idb.set(destinationPath, blob, store);
-      registerFile(destinationPath, blob);
+      await writeFile(destinationPath, await source.arrayBuffer(), source.type);
     },
 
+    readTextFile: (path) => filesByPath.get(path).blob.text(),
+
+    writeTextFile: writeFile,
+
+    readFileSizes: async (directory) =>
+      new Map(
+        listPaths(directory)
+          .map((path) => [path.slice(directory.length + 1), filesByPath.get(path).blob.size])
+          .filter(([name]) => !name.includes('/')),
+      ),
+
     deletePath: async (path) => {
-      const filePaths = [...filesByPath.keys()].filter(
-        (filePath) => filePath === path || filePath.startsWith(`${path}/`),
-      );
+      const filePaths = listPaths(path);
       await idb.delMany(filePaths, store);
       filePaths.forEach((filePath) => filesByPath.delete(filePath));
     },
@@ -46,5 +65,10 @@ export const createFakeFileSystem = async (storageName) => {
       registerFile(path, file);
       return path;
     },
+
+    // For the zip archive fake.
+    listPaths,
+    readBytes: async (path) => new Uint8Array(await filesByPath.get(path).blob.arrayBuffer()),
+    writeBytes: writeFile,
   };
 };

@@ -8,23 +8,47 @@ const getPhotoDirectory = (fileSystem) => `${fileSystem.documentDirectory}/photo
 export const getPhotoFilePath = (fileSystem, photoPath) =>
   photoPath === null ? null : `${getPhotoDirectory(fileSystem)}/${photoPath}`;
 
-export const createPhotoRepository = (fileSystem) => ({
-  /** Copies the file at `sourcePath` into app storage and returns its `photoPath`. */
-  copyPhoto: async (sourcePath) => {
-    const photoPath = `${createUuid()}${sourcePath.match(EXTENSION_PATTERN)?.[0] ?? '.jpg'}`;
-    await fileSystem.makeDirectory(getPhotoDirectory(fileSystem));
-    await fileSystem.copyFile(sourcePath, getPhotoFilePath(fileSystem, photoPath));
-    return photoPath;
-  },
-
+export const createPhotoRepository = (fileSystem) => {
   /**
    * Deletes photos that no record refers to; null paths are skipped. It never rejects, because the
    * outcome of the record's write is already decided.
    */
-  discardPhotos: (photoPaths) =>
+  const discardPhotos = (photoPaths) =>
     Promise.allSettled(
       photoPaths
         .filter((photoPath) => photoPath !== null)
         .map((photoPath) => fileSystem.deletePath(getPhotoFilePath(fileSystem, photoPath))),
-    ),
-});
+    );
+
+  /** Copies all of `sourcePaths` into app storage, or none, and returns each `photoPath`. */
+  const copyPhotos = async (sourcePaths, onProgress) => {
+    const photoPaths = [];
+    await fileSystem.makeDirectory(getPhotoDirectory(fileSystem));
+    try {
+      for (const sourcePath of sourcePaths) {
+        const photoPath = `${createUuid()}${sourcePath.match(EXTENSION_PATTERN)?.[0] ?? '.jpg'}`;
+        // Listed before the copy, so that a partly written file is discarded too.
+        photoPaths.push(photoPath);
+        await fileSystem.copyFile(sourcePath, getPhotoFilePath(fileSystem, photoPath));
+        onProgress?.(photoPaths.length / sourcePaths.length);
+      }
+    } catch (error) {
+      await discardPhotos(photoPaths);
+      throw error;
+    }
+    return photoPaths;
+  };
+
+  return {
+    copyPhotos,
+    discardPhotos,
+
+    copyPhoto: async (sourcePath) => {
+      const [photoPath] = await copyPhotos([sourcePath]);
+      return photoPath;
+    },
+
+    /** Maps the `photoPath` of each file in app storage to its size in bytes. */
+    readPhotoSizes: () => fileSystem.readFileSizes(getPhotoDirectory(fileSystem)),
+  };
+};
