@@ -9,9 +9,6 @@ export const createFixtureApi = (httpClient) => ({
   getFixturesOnDate: async (date) =>
     readResponseBody(await httpClient.get('/fixtures', { params: { date } }), isFixtureList),
 
-  getFixturesOnDate: async (date) =>
-    readResponseBody(await httpClient.get('/fixtures', { params: { date } }), isFixtureList),
-
   getSchedule: async (season) => {
     const response = await httpClient.get('/fixtures', { params: { season } });
     return {

@@ -17,6 +17,7 @@ export const en = {
   newLinkReady: 'Your new link is ready.',
   gameMessage: '{{nickname}} invites you to {{game}} on {{date}}. Accept in BuzzerLog:',
   friendMessage: '{{nickname}} wants to compare KBL win rates. Accept in BuzzerLog:',
+  pastePrompt: 'Got a link from a friend?',
   pasteTitle: 'Paste an invite link',
   pasteMessage: "If a friend's link didn't open the app, copy it and paste it here.",
   open: 'Open invite',
@@ -74,6 +75,7 @@ export const ko = {
   gameMessage:
     '{{nickname}} 님이 {{date}} {{game}} 경기에 같이 가자고 해요. 버저로그에서 수락해 주세요.',
   friendMessage: '{{nickname}} 님이 직관 승률을 겨루자고 해요. 버저로그에서 수락해 주세요.',
+  pastePrompt: '친구에게 링크를 받았나요?',
   pasteTitle: '초대 링크 붙여넣기',
   pasteMessage: '친구가 보낸 링크로 앱이 열리지 않으면, 복사해서 여기에 붙여넣어 주세요.',
   open: '초대장 열기',

@@ -1,6 +1,6 @@
 export const en = {
   tab: 'Friends',
-  title: 'Friend ranking',
+  title: 'Friends',
   signIn: 'Sign in to compete',
   signedOutTitle: 'Who brings the wins?',
   signedOutMessage:
@@ -10,7 +10,7 @@ export const en = {
     "Friends can't see you, and you can't see them. Joining shares only your nickname and totals.",
   join: 'Join the ranking',
   consent:
-    'Your nickname and win–loss totals (now {{totals}}) are stored on our server and shown to your friends. Tickets and photos stay on this phone.',
+    'Your totals (now {{totals}}) and nickname are stored on our server and shown to your friends. Tickets and photos stay on this phone.',
   agree: 'Agree and join',
   nickname: 'Nickname',
   editNickname: 'Edit nickname',
@@ -23,7 +23,7 @@ export const en = {
   noFriendsTitle: 'No friends yet',
   noFriendsMessage: 'Invite someone to a game. They appear here as soon as they accept.',
   loadFailedTitle: "Couldn't load the ranking",
-  stale: "Couldn't update. This is the last saved ranking.",
+  stale: 'This is the last saved ranking. Pull down to update it.',
   rank: 'Rank {{rank}}',
   unranked: 'Not ranked yet',
   you: 'You',
@@ -67,7 +67,7 @@ export const ko = {
   noFriendsTitle: '아직 친구가 없어요',
   noFriendsMessage: '같이 직관 가자고 해 보세요. 친구가 수락하면 바로 여기에 나와요.',
   loadFailedTitle: '랭킹을 불러오지 못했어요',
-  stale: '업데이트하지 못해서 마지막으로 저장한 랭킹을 보여 드려요.',
+  stale: '마지막으로 저장한 랭킹이에요. 당겨서 새로 고쳐 보세요.',
   rank: '{{rank}}위',
   unranked: '아직 순위 없음',
   you: '나',

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useRequest } from '../../../api/useRequest';
+import AppText from '../../../components/AppText';
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import { requestSignInCode } from '../authThunks';
@@ -17,20 +18,17 @@ const ResendCodeButton = ({ email, onSent }) => {
     }
   };
 
+  if (remainingSeconds > 0) {
+    return (
+      <AppText variant="caption" color="textSecondary" align="center">
+        {t('auth.resendIn', { seconds: remainingSeconds })}
+      </AppText>
+    );
+  }
   return (
     <>
       {errorMessage && <Banner message={errorMessage} />}
-      <Button
-        variant="secondary"
-        label={
-          remainingSeconds > 0
-            ? t('auth.resendIn', { seconds: remainingSeconds })
-            : t('auth.resend')
-        }
-        isBusy={isBusy}
-        isDisabled={remainingSeconds > 0}
-        onPress={handleResend}
-      />
+      <Button variant="secondary" label={t('auth.resend')} isBusy={isBusy} onPress={handleResend} />
     </>
   );
 };

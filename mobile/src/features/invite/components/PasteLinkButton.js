@@ -1,18 +1,25 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import IconButton from '../../../components/IconButton';
+import TextButton from '../../../components/TextButton';
 import PasteLinkSheet from './PasteLinkSheet';
 
-const PasteLinkButton = () => {
+const PasteLinkButton = ({ isIconOnly = false }) => {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const handleOpen = () => setIsOpen(true);
+
   return (
     <>
-      <IconButton
-        icon="link-variant"
-        label={t('invite.pasteTitle')}
-        onPress={() => setIsOpen(true)}
-      />
+      {isIconOnly ? (
+        <IconButton icon="link-variant" label={t('invite.pasteTitle')} onPress={handleOpen} />
+      ) : (
+        <TextButton
+          label={t('invite.pastePrompt')}
+          trailingIcon="chevron-right"
+          onPress={handleOpen}
+        />
+      )}
       {isOpen && <PasteLinkSheet onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -4,10 +4,10 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Banner from '../../../components/Banner';
 import EmptyState from '../../../components/EmptyState';
-import TextButton from '../../../components/TextButton';
 import ThemedRefreshControl from '../../../components/ThemedRefreshControl';
 import { spacing } from '../../../theme/theme';
 import { selectSignedInUserId } from '../../auth/authSlice';
+import PasteLinkButton from '../../invite/components/PasteLinkButton';
 import FriendSheet from './FriendSheet';
 import GreyedOut from './GreyedOut';
 import Podium from './Podium';
@@ -30,11 +30,7 @@ const RankingList = ({ rows, isStale, isRefreshing, onRefresh }) => {
 
   const header = (
     <View style={styles.header}>
-      {isStale && (
-        <Banner tone="info" message={t('ranking.stale')}>
-          <TextButton label={t('common.retry')} onPress={onRefresh} />
-        </Banner>
-      )}
+      {isStale && <Banner tone="info" message={t('ranking.stale')} />}
       <TotalsConflictPrompt />
       {hasPodium && (
         <GreyedOut isActive={isStale}>
@@ -54,6 +50,7 @@ const RankingList = ({ rows, isStale, isRefreshing, onRefresh }) => {
             <RankingRow {...getRowProps(item)} />
           </GreyedOut>
         )}
+        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={header}
         ListFooterComponent={
           rows.length === 1 && (
@@ -61,7 +58,9 @@ const RankingList = ({ rows, isStale, isRefreshing, onRefresh }) => {
               icon="account-multiple-plus"
               title={t('ranking.noFriendsTitle')}
               message={t('ranking.noFriendsMessage')}
-            />
+            >
+              <PasteLinkButton />
+            </EmptyState>
           )
         }
         refreshControl={<ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}

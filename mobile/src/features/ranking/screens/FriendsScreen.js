@@ -31,7 +31,7 @@ const FriendsScreen = ({ navigation }) => {
   return (
     <Screen footer={footer}>
       <TabHeader title={t('ranking.title')}>
-        <PasteLinkButton />
+        <PasteLinkButton isIconOnly />
       </TabHeader>
       {!isSignedIn && (
         <ScrollContent>
@@ -40,6 +40,7 @@ const FriendsScreen = ({ navigation }) => {
             title={t('ranking.signedOutTitle')}
             message={t('ranking.signedOutMessage')}
           />
+          <PasteLinkButton />
         </ScrollContent>
       )}
       {isSignedIn && (isRankingOn ? <RankingContent /> : <RankingOffContent />)}
