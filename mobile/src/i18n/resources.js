@@ -1,6 +1,8 @@
 import * as apiError from './translations/apiError';
+import * as arenaStamp from './translations/arenaStamp';
 import * as attendance from './translations/attendance';
 import * as auth from './translations/auth';
+import * as badge from './translations/badge';
 import * as bulkEntry from './translations/bulkEntry';
 import * as calendar from './translations/calendar';
 import * as common from './translations/common';
@@ -11,6 +13,7 @@ import * as privacy from './translations/privacy';
 import * as ranking from './translations/ranking';
 import * as liveScore from './translations/liveScore';
 import * as records from './translations/records';
+import * as seasonSummary from './translations/seasonSummary';
 import * as settings from './translations/settings';
 import * as share from './translations/share';
 import * as stats from './translations/stats';
@@ -23,8 +26,10 @@ import * as widget from './translations/widget';
 // Each section exports `en` and `ko` with the same keys; `t('home.title')` reads section `home`.
 const SECTIONS = {
   apiError,
+  arenaStamp,
   attendance,
   auth,
+  badge,
   bulkEntry,
   calendar,
   common,
@@ -35,6 +40,7 @@ const SECTIONS = {
   ranking,
   liveScore,
   records,
+  seasonSummary,
   settings,
   share,
   stats,

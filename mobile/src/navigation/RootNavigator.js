@@ -2,21 +2,27 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
+import ArenaStampsScreen from '../features/arenaStamp/screens/ArenaStampsScreen';
 import AttendanceFormScreen from '../features/attendance/screens/AttendanceFormScreen';
 import BulkEntryScreen from '../features/attendance/screens/BulkEntryScreen';
 import FixturePickerScreen from '../features/attendance/screens/FixturePickerScreen';
 import TicketDetailScreen from '../features/attendance/screens/TicketDetailScreen';
 import SignInScreen from '../features/auth/screens/SignInScreen';
+import BadgesScreen from '../features/badge/screens/BadgesScreen';
 import CalendarScreen from '../features/calendar/screens/CalendarScreen';
 import InviteFixturePickerScreen from '../features/invite/screens/InviteFixturePickerScreen';
 import InviteLandingScreen from '../features/invite/screens/InviteLandingScreen';
 import InviteLinkScreen from '../features/invite/screens/InviteLinkScreen';
 import { useInviteLinks } from '../features/invite/useInviteLinks';
+import SeasonSummaryScreen from '../features/seasonSummary/screens/SeasonSummaryScreen';
 import MyTeamScreen from '../features/settings/screens/MyTeamScreen';
 import OnboardingScreen from '../features/settings/screens/OnboardingScreen';
 import PrivacyScreen from '../features/settings/screens/PrivacyScreen';
 import SettingsScreen from '../features/settings/screens/SettingsScreen';
 import { selectMyTeamId } from '../features/settings/settingsSlice';
+import LuckyCharmsScreen from '../features/stats/screens/LuckyCharmsScreen';
+import PerformanceScreen from '../features/stats/screens/PerformanceScreen';
+import SplitsScreen from '../features/stats/screens/SplitsScreen';
 import TagEditScreen from '../features/tag/screens/TagEditScreen';
 import TagListScreen from '../features/tag/screens/TagListScreen';
 import { useLifecycleEvents } from '../store/useLifecycleEvents';
@@ -47,6 +53,12 @@ const RootNavigator = () => {
             <Stack.Screen name="BulkEntry" component={BulkEntryScreen} />
             <Stack.Screen name="Calendar" component={CalendarScreen} />
             <Stack.Screen name="TicketDetail" component={TicketDetailScreen} />
+            <Stack.Screen name="LuckyCharms" component={LuckyCharmsScreen} />
+            <Stack.Screen name="Performance" component={PerformanceScreen} />
+            <Stack.Screen name="Splits" component={SplitsScreen} />
+            <Stack.Screen name="ArenaStamps" component={ArenaStampsScreen} />
+            <Stack.Screen name="Badges" component={BadgesScreen} />
+            <Stack.Screen name="SeasonSummary" component={SeasonSummaryScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="MyTeam" component={MyTeamScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />

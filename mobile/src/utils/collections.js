@@ -15,6 +15,10 @@ export const groupByKeys = (items, getKeys) => {
   return groups;
 };
 
+/** Returns the first item with the highest `getValue(item)`, or undefined without items. */
+export const findMaxBy = (items, getValue) =>
+  items.reduce((best, item) => (getValue(item) > getValue(best) ? item : best), items[0]);
+
 export const splitIntoBatches = (items, batchSize) =>
   Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
     items.slice(index * batchSize, (index + 1) * batchSize),

@@ -9,10 +9,12 @@ const DATE_LOCALES = { en: enUS, ko };
 
 const DATE_PATTERNS = {
   full: { en: 'EEE, MMM d, yyyy', ko: 'yyyy년 M월 d일 (EEE)' },
+  medium: { en: 'MMM d, yyyy', ko: 'yyyy. M. d.' },
   short: { en: 'EEE, MMM d', ko: 'M월 d일 (EEE)' },
   month: { en: 'MMMM yyyy', ko: 'yyyy년 M월' },
   numeric: { en: 'M.d', ko: 'M.d' },
   weekday: { en: 'EEE', ko: 'EEE' },
+  weekdayFull: { en: 'EEEE', ko: 'EEEE' },
 };
 
 /** Formats a `YYYY-MM-DD` date. It is parsed and formatted in local time, so no zone shifts it. */
