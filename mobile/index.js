@@ -11,6 +11,7 @@ import { backgroundRefresh } from './src/services/backgroundRefresh';
 import { clock } from './src/services/clock';
 import { database } from './src/services/database';
 import DatePicker from './src/services/datePicker/DatePicker';
+import { documentPicker } from './src/services/documentPicker';
 import { fileSystem } from './src/services/fileSystem';
 import { keychain } from './src/services/keychain';
 import { createLinks } from './src/services/links';
@@ -24,6 +25,7 @@ import { sharing } from './src/services/sharing';
 import { systemSettings } from './src/services/systemSettings';
 import { viewCapture } from './src/services/viewCapture';
 import { createWidget } from './src/services/widget/widget';
+import { zipArchive } from './src/services/zipArchive';
 
 const runtime = createRuntime({
   apiUrl: API_URL,
@@ -33,6 +35,7 @@ const runtime = createRuntime({
   clock,
   database,
   DatePicker,
+  documentPicker,
   fileSystem,
   keychain,
   links: createLinks(),
@@ -46,6 +49,7 @@ const runtime = createRuntime({
   systemSettings,
   viewCapture,
   widget: createWidget(),
+  zipArchive,
 });
 
 const Root = () => <App runtime={runtime} />;

@@ -3,6 +3,7 @@ import { createApiClient } from './api/apiClient';
 import { applyDisplaySettings } from './features/settings/settingsListeners';
 import { createI18n } from './i18n/createI18n';
 import { registerBackgroundTasks } from './registerBackgroundTasks';
+import { createJournaledDatabase } from './storage/journaledDatabase';
 import { createJsonDatabase } from './storage/jsonDatabase';
 import { createPhotoRepository } from './storage/photoRepository';
 import { readStoredState } from './storage/readStoredState';
@@ -29,7 +30,7 @@ import { createTaskQueue } from './utils/taskQueue';
 /** Creates the one store and i18n instance that an entry point shares between all its tasks. */
 export const createRuntime = (services) => {
   const i18n = createI18n(services.locale.getLanguage());
-  const jsonDatabase = createJsonDatabase(services.database);
+  const jsonDatabase = createJsonDatabase(createJournaledDatabase(services.database));
   const singleFlight = createSingleFlight();
   const { store, startListeners } = createStore({
     ...services,

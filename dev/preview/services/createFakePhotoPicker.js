@@ -1,13 +1,8 @@
+import { chooseFile } from './chooseFile';
+
 export const createFakePhotoPicker = (fileSystem) => ({
-  pickPhoto: () =>
-    new Promise((resolve) => {
-      const input = document.createElement('input');
-      input.type = 'file';
-      input.accept = 'image/*';
-      input.addEventListener('change', () =>
-        resolve(fileSystem.createTemporaryFile(input.files[0])),
-      );
-      input.addEventListener('cancel', () => resolve(null));
-      input.click();
-    }),
+  pickPhoto: async () => {
+    const file = await chooseFile('image/*');
+    return file && fileSystem.createTemporaryFile(file);
+  },
 });

@@ -1,4 +1,5 @@
 import { createFakeDatabase } from './createFakeDatabase';
+import { createFakeDocumentPicker } from './createFakeDocumentPicker';
 import { createFakeFileSystem } from './createFakeFileSystem';
 import { createFakeKeychain } from './createFakeKeychain';
 import { createFakeNetwork } from './createFakeNetwork';
@@ -6,6 +7,7 @@ import { createFakePhotoLibrary } from './createFakePhotoLibrary';
 import { createFakePhotoPicker } from './createFakePhotoPicker';
 import { createFakeSharing } from './createFakeSharing';
 import { createFakeViewCapture } from './createFakeViewCapture';
+import { createFakeZipArchive } from './createFakeZipArchive';
 import { fakeAppearance } from './fakeAppearance';
 import { fakeAppState } from './fakeAppState';
 import { fakeBackgroundRefresh } from './fakeBackgroundRefresh';
@@ -25,6 +27,8 @@ export const createFakeServices = async ({ apiPath, fonts, offlineCookie, storag
     clock: { getNow: () => Date.now() },
     database: createFakeDatabase(storageName),
     fileSystem,
+    documentPicker: createFakeDocumentPicker(fileSystem),
+    zipArchive: createFakeZipArchive(fileSystem),
     photoLibrary: createFakePhotoLibrary(fileSystem),
     photoPicker: createFakePhotoPicker(fileSystem),
     sharing: createFakeSharing(fileSystem),

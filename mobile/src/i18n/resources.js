@@ -2,6 +2,7 @@ import * as apiError from './translations/apiError';
 import * as arenaStamp from './translations/arenaStamp';
 import * as attendance from './translations/attendance';
 import * as auth from './translations/auth';
+import * as backup from './translations/backup';
 import * as badge from './translations/badge';
 import * as bulkEntry from './translations/bulkEntry';
 import * as calendar from './translations/calendar';
@@ -29,6 +30,7 @@ const SECTIONS = {
   arenaStamp,
   attendance,
   auth,
+  backup,
   badge,
   bulkEntry,
   calendar,

@@ -8,6 +8,7 @@ import BulkEntryScreen from '../features/attendance/screens/BulkEntryScreen';
 import FixturePickerScreen from '../features/attendance/screens/FixturePickerScreen';
 import TicketDetailScreen from '../features/attendance/screens/TicketDetailScreen';
 import SignInScreen from '../features/auth/screens/SignInScreen';
+import BackupScreen from '../features/backup/screens/BackupScreen';
 import BadgesScreen from '../features/badge/screens/BadgesScreen';
 import CalendarScreen from '../features/calendar/screens/CalendarScreen';
 import InviteFixturePickerScreen from '../features/invite/screens/InviteFixturePickerScreen';
@@ -66,6 +67,7 @@ const RootNavigator = () => {
             <Stack.Screen name="InviteFixturePicker" component={InviteFixturePickerScreen} />
             <Stack.Screen name="InviteLink" component={InviteLinkScreen} />
             <Stack.Screen name="InviteLanding" component={InviteLandingScreen} />
+            <Stack.Screen name="Backup" component={BackupScreen} />
             <Stack.Screen name="TagList" component={TagListScreen} />
             <Stack.Screen name="TagEdit" component={TagEditScreen} />
           </>

@@ -1,7 +1,5 @@
 import { splitIntoBatches } from '../utils/collections';
-
-// SQLite on older Android versions accepts at most 999 parameters in one statement.
-const READ_BATCH_SIZE = 900;
+import { MAX_KEYS_PER_CALL } from './journaledDatabase';
 
 const parseJson = (text) => {
   try {
@@ -16,7 +14,7 @@ export const createJsonDatabase = (database) => ({
   /** Returns `[key, value]` for every key. The value is undefined if its text is not JSON. */
   readEntries: async () => {
     const entries = [];
-    for (const keys of splitIntoBatches(await database.getAllKeys(), READ_BATCH_SIZE)) {
+    for (const keys of splitIntoBatches(await database.getAllKeys(), MAX_KEYS_PER_CALL)) {
       const textsByKey = await database.getMany(keys);
       entries.push(...keys.map((key) => [key, parseJson(textsByKey[key])]));
     }

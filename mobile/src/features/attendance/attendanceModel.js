@@ -17,5 +17,11 @@ export const buildAttendance = ({ fixture, cheeredTeamId, createdAt }) => ({
   updatedAt: createdAt,
 });
 
+// A rebuilt backend can give a stored id to another game, which must not replace the snapshot.
+export const isSameGame = (first, second) =>
+  first.date === second.date &&
+  first.homeTeamId === second.homeTeamId &&
+  first.awayTeamId === second.awayTeamId;
+
 export const getAttendanceResult = ({ fixture, cheeredTeamId }) =>
   getGameResult(fixture, cheeredTeamId);

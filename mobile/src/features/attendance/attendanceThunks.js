@@ -3,7 +3,7 @@ import { getPhotoFilePath } from '../../storage/photoRepository';
 import { queueWrite } from '../../store/queueWrite';
 import { selectFixturesById } from '../fixture/fixtureSelectors';
 import { selectMyTeamId } from '../settings/settingsSlice';
-import { buildAttendance } from './attendanceModel';
+import { buildAttendance, isSameGame } from './attendanceModel';
 import { selectAttendances, selectAttendancesByFixtureId } from './attendanceSelectors';
 import {
   attendanceDeleted,
@@ -101,12 +101,6 @@ export const deleteAttendance = (attendanceId) =>
 
 export const deleteFixtureAttendance = (fixtureId) => (dispatch, getState) =>
   dispatch(deleteAttendance(selectAttendancesByFixtureId(getState()).get(fixtureId)?.id));
-
-// A rebuilt backend can give a stored id to another game, which must not replace the snapshot.
-const isSameGame = (first, second) =>
-  first.date === second.date &&
-  first.homeTeamId === second.homeTeamId &&
-  first.awayTeamId === second.awayTeamId;
 
 /** Copies new and corrected results from the cache into the records. `updatedAt` is unchanged. */
 export const updateFixtureSnapshots = () =>

@@ -2,6 +2,7 @@ import { createFakeBackgroundRefresh } from './fakeBackgroundRefresh';
 import { createFakeClock } from './fakeClock';
 import { createFakeDatabase } from './fakeDatabase';
 import FakeDatePicker from './FakeDatePicker';
+import { createFakeDocumentPicker } from './fakeDocumentPicker';
 import { createFakeEventSource } from './fakeEventSource';
 import { createFakeFileSystem } from './fakeFileSystem';
 import { createFakeKeychain } from './fakeKeychain';
@@ -12,6 +13,16 @@ import { createFakePhotoLibrary } from './fakePhotoLibrary';
 import { createFakeSharing } from './fakeSharing';
 import { createFakeViewCapture } from './fakeViewCapture';
 import { createFakeWidget } from './fakeWidget';
+import { createFakeZipArchive } from './fakeZipArchive';
+
+const createFakeFileServices = () => {
+  const fileSystem = createFakeFileSystem();
+  return {
+    documentPicker: createFakeDocumentPicker(fileSystem),
+    fileSystem,
+    zipArchive: createFakeZipArchive(fileSystem),
+  };
+};
 
 export const createFakeServices = ({ apiUrl, language, now }) => ({
   apiUrl,
@@ -21,7 +32,7 @@ export const createFakeServices = ({ apiUrl, language, now }) => ({
   clock: createFakeClock(now),
   database: createFakeDatabase(),
   DatePicker: FakeDatePicker,
-  fileSystem: createFakeFileSystem(),
+  ...createFakeFileServices(),
   keychain: createFakeKeychain(),
   links: createFakeLinks(),
   locale: { getLanguage: () => language },

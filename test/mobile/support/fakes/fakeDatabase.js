@@ -1,3 +1,6 @@
+// The limit of SQLite on older Android versions.
+const MAX_PARAMETER_COUNT = 999;
+
 /** An in-memory `database` service. Its methods are Jest mocks, so a test can make one fail. */
 export const createFakeDatabase = () => {
   const textsByKey = new Map();
@@ -8,6 +11,9 @@ export const createFakeDatabase = () => {
       Object.fromEntries(keys.map((key) => [key, textsByKey.get(key) ?? null])),
     ),
     setMany: jest.fn(async (entries) => {
+      if (Object.keys(entries).length > MAX_PARAMETER_COUNT) {
+        throw new Error('too many SQL variables');
+      }
       Object.entries(entries).forEach(([key, text]) => textsByKey.set(key, text));
     }),
     removeMany: jest.fn(async (keys) => {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../../components/EmptyState';
+import OpenRestoreButton from '../../backup/components/OpenRestoreButton';
 import BulkEntryButton from './BulkEntryButton';
 
 const NoRecordsState = () => {
@@ -11,6 +12,7 @@ const NoRecordsState = () => {
       message={t('attendance.emptyMessage')}
     >
       <BulkEntryButton />
+      <OpenRestoreButton variant="secondary" />
     </EmptyState>
   );
 };

@@ -25,6 +25,11 @@ const SettingsScreen = ({ navigation }) => {
             label={t('tag.title')}
             onPress={() => navigation.navigate('TagList')}
           />
+          <ListRow
+            icon="backup-restore"
+            label={t('backup.title')}
+            onPress={() => navigation.navigate('Backup')}
+          />
         </ListGroup>
         <DisplaySettings />
         <AccountSettings />
