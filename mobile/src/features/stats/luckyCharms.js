@@ -1,44 +1,49 @@
-import { compareWinRates, countGames } from '@buzzerlog/common/winRate';
-import { calculateSplit, calculateTotals } from './totals';
+import { countGames } from '@buzzerlog/common/winRate';
+import { TAG_ICONS } from '../attendance/tags';
+import {
+  calculateAdvantagePoints,
+  calculateSplit,
+  calculateTotals,
+  compareSplitRows,
+} from './totals';
 
 export const MIN_CHARM_GAME_COUNT = 3;
 export const MIN_CHARM_ADVANTAGE_POINTS = 10;
 
-const KEY_GETTERS_BY_KIND = {
-  food: (attendance) => attendance.foodIds,
-  companion: (attendance) => attendance.companionIds,
-  arena: (attendance) => [attendance.fixture.arenaId],
-};
+export const CHARM_ICONS = { ...TAG_ICONS, arena: 'stadium-variant' };
 
-// One division of integers, because 3/5 - 5/10 is less than 0.1 in floating point.
-const calculateAdvantagePoints = (totals, overallTotals) =>
-  (100 * (totals.wins * countGames(overallTotals) - overallTotals.wins * countGames(totals))) /
-  (countGames(totals) * countGames(overallTotals));
+export const countMissingGames = (row) => Math.max(MIN_CHARM_GAME_COUNT - countGames(row), 0);
 
-const isCharm = (row) =>
-  countGames(row) >= MIN_CHARM_GAME_COUNT && row.advantagePoints >= MIN_CHARM_ADVANTAGE_POINTS;
+const hasEnoughGames = (row) => countMissingGames(row) === 0;
 
 const compareCandidates = (first, second) =>
-  compareWinRates(first, second) ||
-  countGames(second) - countGames(first) ||
-  Date.parse(second.latestAttendance.fixture.tipoff) -
-    Date.parse(first.latestAttendance.fixture.tipoff);
+  Number(hasEnoughGames(second)) - Number(hasEnoughGames(first)) || compareSplitRows(first, second);
 
 /**
- * Returns at most one charm of each kind: a row of `calculateSplit` with its `kind` and
- * `advantagePoints`. `attendances` are the counted records, newest first.
+ * Returns the candidates of each kind, best first: rows of `calculateSplit` with their `kind`,
+ * `advantagePoints` and `isCharm`. `attendances` are the counted records, newest first.
  */
-export const findLuckyCharms = (attendances) => {
+export const buildCharmTables = (attendances) => {
   const overallTotals = calculateTotals(attendances);
-  return Object.entries(KEY_GETTERS_BY_KIND).flatMap(([kind, getKeys]) =>
+  const buildTable = (kind, getKeys) =>
     calculateSplit(attendances, getKeys)
-      .map((row) => ({
-        ...row,
-        kind,
-        advantagePoints: calculateAdvantagePoints(row, overallTotals),
-      }))
-      .filter(isCharm)
       .sort(compareCandidates)
-      .slice(0, 1),
-  );
+      .map((row, index) => {
+        const advantagePoints = calculateAdvantagePoints(row, overallTotals);
+        const isCharm =
+          index === 0 && hasEnoughGames(row) && advantagePoints >= MIN_CHARM_ADVANTAGE_POINTS;
+        return { ...row, kind, advantagePoints, isCharm };
+      });
+
+  return {
+    food: buildTable('food', ({ foodIds }) => foodIds),
+    companion: buildTable('companion', ({ companionIds }) => companionIds),
+    arena: buildTable('arena', ({ fixture }) => [fixture.arenaId]),
+  };
 };
+
+/** Returns at most one row of each table of `buildCharmTables`. */
+export const findLuckyCharms = (attendances) =>
+  Object.values(buildCharmTables(attendances))
+    .flat()
+    .filter(({ isCharm }) => isCharm);

@@ -1,18 +1,30 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { selectAttendances } from '../attendance/attendanceSelectors';
 import { selectMyTeamId } from '../settings/settingsSlice';
-import { findLuckyCharms } from './luckyCharms';
-import { calculateSplit, calculateTotals, filterCountedAttendances } from './totals';
+import {
+  calculateSplit,
+  calculateTotals,
+  filterCountedAttendances,
+  filterStartedAttendances,
+} from './totals';
 
 export const selectCountedAttendances = createSelector(
   [selectAttendances, selectMyTeamId],
   filterCountedAttendances,
 );
 
-export const selectTotals = createSelector([selectCountedAttendances], calculateTotals);
+export const selectStartedAttendances = createSelector(
+  [selectAttendances],
+  filterStartedAttendances,
+);
 
-export const selectLuckyCharms = createSelector([selectCountedAttendances], findLuckyCharms);
+export const selectTotals = createSelector([selectCountedAttendances], calculateTotals);
 
 export const selectSeasonSplit = createSelector([selectCountedAttendances], (attendances) =>
   calculateSplit(attendances, ({ fixture }) => [fixture.season]),
 );
+
+/** The seasons with a started game, newest first. */
+export const selectStatsSeasons = createSelector([selectStartedAttendances], (attendances) => [
+  ...new Set(attendances.map(({ fixture }) => fixture.season)),
+]);

@@ -1,8 +1,14 @@
-import { groupByKeys } from '../../utils/collections';
+import { compareWinRates, countGames } from '@buzzerlog/common/winRate';
+import { compareStrings, groupByKeys } from '../../utils/collections';
 import { getAttendanceResult } from '../attendance/attendanceModel';
 import { countByResult } from '../attendance/recordFilters';
 
 const DECIDED_RESULTS = ['win', 'loss'];
+const STARTED_STATUSES = ['live', 'final'];
+
+/** Returns the records that count as a visit: started, and cheering for either team. */
+export const filterStartedAttendances = (attendances) =>
+  attendances.filter(({ fixture }) => STARTED_STATUSES.includes(fixture.status));
 
 /** Returns the records that count toward the win rate: decided, and cheering for `myTeamId`. */
 export const filterCountedAttendances = (attendances, myTeamId) =>
@@ -27,3 +33,15 @@ export const calculateSplit = (attendances, getKeys) =>
     ...calculateTotals(group),
     latestAttendance: group[0],
   }));
+
+/** Sort comparator for split rows: the higher win rate, then more games, then the latest game. */
+export const compareSplitRows = (first, second) =>
+  compareWinRates(first, second) ||
+  countGames(second) - countGames(first) ||
+  compareStrings(second.latestAttendance.fixture.tipoff, first.latestAttendance.fixture.tipoff);
+
+/** Returns the win rate of `totals` minus that of `baseTotals`, in points. Both must have games. */
+export const calculateAdvantagePoints = (totals, baseTotals) =>
+  // One division of integers, because 3/5 - 5/10 is less than 0.1 in floating point.
+  (100 * (totals.wins * countGames(baseTotals) - baseTotals.wins * countGames(totals))) /
+  (countGames(totals) * countGames(baseTotals));

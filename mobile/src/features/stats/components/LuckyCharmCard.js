@@ -1,28 +1,23 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import IconTile from '../../../components/IconTile';
-import { useLocalization } from '../../../i18n/useLocalization';
 import { spacing } from '../../../theme/theme';
-import { selectTagsByKind } from '../../attendance/attendanceSlice';
-import { TAG_ICONS } from '../../attendance/tags';
+import { formatAdvantage } from '../formatAdvantage';
+import { CHARM_ICONS } from '../luckyCharms';
+import { useCharmName } from '../useCharmName';
 
-const CHARM_ICONS = { ...TAG_ICONS, arena: 'stadium-variant' };
-
-const LuckyCharmCard = ({ charm }) => {
-  const { t, getLocalizedField } = useLocalization();
-  const tagsByKind = useSelector(selectTagsByKind);
-  const { kind, key, wins, losses } = charm;
+const LuckyCharmCard = ({ charm, onPress }) => {
+  const { t } = useTranslation();
+  const getCharmName = useCharmName();
+  const { kind, wins, losses } = charm;
   const title = t(`stats.charm.${kind}`);
-  const name =
-    kind === 'arena'
-      ? getLocalizedField(charm.latestAttendance.fixture, 'arena')
-      : (tagsByKind[kind][key]?.name ?? '—');
+  const name = getCharmName(charm);
   const totalsText = t('common.totals', { wins, losses });
 
   return (
-    <Card accessible aria-label={`${title}: ${name}, ${totalsText}`} style={styles.card}>
+    <Card aria-label={`${title}: ${name}, ${totalsText}`} onPress={onPress} style={styles.card}>
       <IconTile icon={CHARM_ICONS[kind]} size={44} />
       <View style={styles.names}>
         <AppText variant="caption" color="textSecondary">
@@ -33,7 +28,7 @@ const LuckyCharmCard = ({ charm }) => {
       <View style={styles.figures}>
         <AppText variant="heading">{totalsText}</AppText>
         <AppText variant="label" color="accentText">
-          {t('stats.advantage', { points: charm.advantagePoints.toFixed(1) })}
+          {formatAdvantage(charm.advantagePoints, t)}
         </AppText>
       </View>
     </Card>

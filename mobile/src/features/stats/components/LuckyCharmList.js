@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import Card from '../../../components/Card';
 import EmptyState from '../../../components/EmptyState';
 import AddGameButton from '../../attendance/components/AddGameButton';
+import BulkEntryButton from '../../attendance/components/BulkEntryButton';
 import { MIN_CHARM_ADVANTAGE_POINTS, MIN_CHARM_GAME_COUNT } from '../luckyCharms';
 import LuckyCharmCard from './LuckyCharmCard';
 
-const LuckyCharmList = ({ charms, gameCount }) => {
+const LuckyCharmList = ({ charms, gameCount, onOpenTable }) => {
   const { t } = useTranslation();
 
   if (gameCount < MIN_CHARM_GAME_COUNT) {
@@ -17,6 +18,7 @@ const LuckyCharmList = ({ charms, gameCount }) => {
           message={t('stats.tooFewGamesMessage')}
         >
           <AddGameButton />
+          <BulkEntryButton />
         </EmptyState>
       </Card>
     );
@@ -35,7 +37,9 @@ const LuckyCharmList = ({ charms, gameCount }) => {
       </Card>
     );
   }
-  return charms.map((charm) => <LuckyCharmCard key={charm.kind} charm={charm} />);
+  return charms.map((charm) => (
+    <LuckyCharmCard key={charm.kind} charm={charm} onPress={() => onOpenTable(charm.kind)} />
+  ));
 };
 
 export default LuckyCharmList;

@@ -5,9 +5,10 @@ import Card from '../../../components/Card';
 import { spacing } from '../../../theme/theme';
 import { useThemedStyles } from '../../../theme/ThemeContext';
 import { formatWinRate } from '../../../utils/format';
+import TrendChart from './TrendChart';
 import WinRateBar from './WinRateBar';
 
-const OverviewCard = ({ totals }) => {
+const OverviewCard = ({ totals, trend }) => {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const columns = [
@@ -34,6 +35,7 @@ const OverviewCard = ({ totals }) => {
         ))}
       </View>
       <WinRateBar totals={totals} />
+      {trend.length > 1 && <TrendChart winRates={trend} />}
     </Card>
   );
 };

@@ -6,11 +6,11 @@ import { spacing } from '../../../theme/theme';
 import { useThemedStyles } from '../../../theme/ThemeContext';
 import { formatWinRate } from '../../../utils/format';
 
-const SeasonTable = ({ rows }) => {
+const SeasonTable = ({ rows, highlightedSeason }) => {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
 
-  const renderRow = ({ key: season, wins, losses }, index) => {
+  const renderRow = ({ key: season, wins, losses }) => {
     const totalsText = t('common.totals', { wins, losses });
     const winRateText = formatWinRate({ wins, losses });
     return (
@@ -18,7 +18,7 @@ const SeasonTable = ({ rows }) => {
         key={season}
         accessible
         aria-label={`${season}, ${totalsText}, ${winRateText}`}
-        style={[styles.row, index === 0 && styles.newest]}
+        style={[styles.row, season === highlightedSeason && styles.highlighted]}
       >
         <AppText variant="bodyBold" style={styles.cell}>
           {season}
@@ -37,7 +37,7 @@ const SeasonTable = ({ rows }) => {
 const createStyles = (colors) =>
   StyleSheet.create({
     row: { flexDirection: 'row', paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
-    newest: { backgroundColor: colors.accentTint },
+    highlighted: { backgroundColor: colors.accentTint },
     cell: { flex: 1 },
   });
 

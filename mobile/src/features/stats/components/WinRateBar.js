@@ -1,26 +1,6 @@
 import { calculateWinRate } from '@buzzerlog/common/winRate';
-import { StyleSheet, View } from 'react-native';
-import { radii } from '../../../theme/theme';
-import { useThemedStyles } from '../../../theme/ThemeContext';
+import PercentageBar from './PercentageBar';
 
-const WinRateBar = ({ totals }) => {
-  const styles = useThemedStyles(createStyles);
-  return (
-    <View style={styles.track}>
-      <View style={[styles.fill, { width: `${calculateWinRate(totals) ?? 0}%` }]} />
-    </View>
-  );
-};
-
-const createStyles = (colors) =>
-  StyleSheet.create({
-    track: {
-      height: 6,
-      borderRadius: radii.pill,
-      backgroundColor: colors.neutral,
-      overflow: 'hidden',
-    },
-    fill: { flex: 1, backgroundColor: colors.accent },
-  });
+const WinRateBar = ({ totals }) => <PercentageBar percentage={calculateWinRate(totals) ?? 0} />;
 
 export default WinRateBar;
