@@ -1,12 +1,12 @@
 export const en = {
   decorate: 'Decorate',
-  canvas: 'Ticket being decorated',
   count: '{{used}} of {{limit}} stickers',
   limitReached: 'A ticket holds up to {{limit}} stickers. Delete one to add another.',
   addHint: 'Tap a sticker to add it',
   editHint: 'Drag, pinch or twist',
   add: 'Add sticker: {{name}}',
   placed: 'Sticker: {{name}}',
+  position: '{{x}}% across, {{y}}% down, size {{scale}}%, turned {{degrees}} degrees',
   unknown: 'From a newer version',
   undo: 'Undo',
   actions: {
@@ -71,13 +71,13 @@ export const en = {
 
 export const ko = {
   decorate: '티켓 꾸미기',
-  canvas: '꾸미는 중인 티켓',
   count: '스티커 {{limit}}개 중 {{used}}개',
   limitReached: '스티커는 {{limit}}개까지 붙일 수 있어요. 하나를 지우고 다시 붙여 보세요.',
   addHint: '스티커를 골라 보세요',
   editHint: '끌고, 키우고, 돌려요',
   add: '스티커 붙이기: {{name}}',
   placed: '스티커: {{name}}',
+  position: '가로 {{x}}%, 세로 {{y}}%, 크기 {{scale}}%, 기울기 {{degrees}}도',
   unknown: '새 버전의 스티커',
   undo: '되돌리기',
   actions: {

@@ -1,28 +1,40 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line } from 'react-native-svg';
-import { getPhotoFilePath } from '../../../../storage/photoRepository';
-import { useServices } from '../../../../store/ServicesContext';
-import { radii, ticketColors } from '../../../../theme/theme';
-import { getFixtureTeam } from '../../../fixture/seasonTeams';
+import { StyleSheet, View } from 'react-native';
+import { radii } from '../../../../theme/theme';
+import PlacedSticker from '../../../sticker/components/PlacedSticker';
+import { sortBackToFront } from '../../../sticker/stickerEditor';
 import CourtArtwork from './CourtArtwork';
-import { TICKET_HEIGHT, TICKET_WIDTH, TicketUnitContext } from './ticketLayout';
+import {
+  getTicketColor,
+  HEADER_HEIGHT,
+  PICTURE_HEIGHT,
+  TICKET_HEIGHT,
+  TICKET_WIDTH,
+  TicketUnitContext,
+} from './ticketLayout';
+import TicketPaper from './TicketPaper';
+import TicketPhoto from './TicketPhoto';
 import TicketScoreboard from './TicketScoreboard';
-import TicketStub, { STUB_HEIGHT } from './TicketStub';
+import TicketStub from './TicketStub';
 import TicketText from './TicketText';
 
-/** Draws a `selectTicket` result. The notches are filled with `backgroundColor`. */
-const TicketCard = ({ ticket, width, backgroundColor }) => {
+const renderPlacedSticker = (placement, teamColor) => (
+  <PlacedSticker key={placement.id} placement={placement} teamColor={teamColor} />
+);
+
+/** Draws a `selectTicket` result for the ticket screen, the editor and the saved images. */
+const TicketCard = ({ ticket, width, renderSticker = renderPlacedSticker, onPhotoLoadEnd }) => {
   const { t } = useTranslation();
-  const { fileSystem } = useServices();
   const unit = width / TICKET_WIDTH;
   const styles = useMemo(() => createStyles(unit), [unit]);
   const { fixture, cheeredTeamId, photoPath } = ticket;
+  const teamColor = getTicketColor(ticket);
 
   return (
     <TicketUnitContext value={unit}>
-      <View style={styles.card}>
+      <View testID="ticket-card" style={styles.card}>
+        <TicketPaper />
         <View style={styles.header}>
           <TicketText size={12} style={styles.season}>
             {`KBL ${fixture.season} · ${t(`fixture.stage.${fixture.seasonStage}`)}`}
@@ -33,30 +45,13 @@ const TicketCard = ({ ticket, width, backgroundColor }) => {
         </View>
         <TicketScoreboard fixture={fixture} cheeredTeamId={cheeredTeamId} />
         <View style={styles.picture}>
-          <CourtArtwork color={getFixtureTeam(fixture, cheeredTeamId).color} />
+          <CourtArtwork color={teamColor} />
           {photoPath !== null && (
-            <Image
-              accessible
-              aria-label={t('ticket.photo')}
-              source={{ uri: fileSystem.getFileUri(getPhotoFilePath(fileSystem, photoPath)) }}
-              style={StyleSheet.absoluteFill}
-            />
+            <TicketPhoto key={photoPath} photoPath={photoPath} onLoadEnd={onPhotoLoadEnd} />
           )}
         </View>
         <TicketStub ticket={ticket} />
-        <Svg viewBox="0 0 360 24" style={styles.perforation}>
-          <Line
-            x1={16}
-            x2={344}
-            y1={12}
-            y2={12}
-            stroke={ticketColors.body}
-            strokeWidth={4}
-            strokeDasharray="4 5"
-          />
-          <Circle cx={0} cy={12} r={12} fill={backgroundColor} />
-          <Circle cx={360} cy={12} r={12} fill={backgroundColor} />
-        </Svg>
+        {sortBackToFront(ticket.stickers).map((placement) => renderSticker(placement, teamColor))}
       </View>
     </TicketUnitContext>
   );
@@ -64,37 +59,21 @@ const TicketCard = ({ ticket, width, backgroundColor }) => {
 
 const createStyles = (unit) =>
   StyleSheet.create({
-    card: {
-      width: TICKET_WIDTH * unit,
-      height: TICKET_HEIGHT * unit,
-      alignSelf: 'center',
-      borderRadius: radii.hero * unit,
-      backgroundColor: ticketColors.body,
-      overflow: 'hidden',
-    },
+    card: { width: TICKET_WIDTH * unit, height: TICKET_HEIGHT * unit, alignSelf: 'center' },
     header: {
-      height: 38 * unit,
+      height: HEADER_HEIGHT * unit,
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'space-between',
       paddingHorizontal: 16 * unit,
-      borderBottomWidth: 2 * unit,
-      borderBottomColor: ticketColors.accent,
-      backgroundColor: ticketColors.header,
     },
     season: { letterSpacing: 0.6 * unit, textTransform: 'uppercase' },
     picture: {
-      height: 200 * unit,
+      height: PICTURE_HEIGHT * unit,
       marginHorizontal: 16 * unit,
       marginBottom: 12 * unit,
       borderRadius: radii.button * unit,
       overflow: 'hidden',
-    },
-    perforation: {
-      position: 'absolute',
-      bottom: (STUB_HEIGHT - 12) * unit,
-      width: TICKET_WIDTH * unit,
-      height: 24 * unit,
     },
   });
 

@@ -1,46 +1,68 @@
 import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../../../i18n/useLocalization';
-import { ticketColors } from '../../../../theme/theme';
 import { formatTipoffTime } from '../../../../utils/format';
 import { getAttendanceResult } from '../../attendanceModel';
 import ResultStamp from './ResultStamp';
-import { useTicketStyles } from './ticketLayout';
+import { isShortText, summarizeNames } from './stubText';
+import { STUB_HEIGHT, useTicketStyles } from './ticketLayout';
 import TicketText from './TicketText';
 
-export const STUB_HEIGHT = 174;
+// The width in em that two lines of names may take, beside the other list and alone.
+const HALF_ROW_NAMES_WIDTH = 13;
+const FULL_ROW_NAMES_WIDTH = 29;
 
 const TicketStub = ({ ticket }) => {
   const { t, formatDate, getLocalizedField } = useLocalization();
   const styles = useTicketStyles(createStyles);
-  const { fixture, companionNames, foodNames } = ticket;
+  const { fixture, seat, companionNames, foodNames } = ticket;
+  const namesWidth =
+    companionNames.length > 0 && foodNames.length > 0 ? HALF_ROW_NAMES_WIDTH : FULL_ROW_NAMES_WIDTH;
 
-  const renderField = (labelKey, value, lineCount) =>
+  const renderField = (label, value, { size = 14, lineCount = 1, style } = {}) =>
     value !== '' && (
-      <View style={styles.field}>
+      <View style={style}>
         <TicketText size={11} color="stubLabel" numberOfLines={1} style={styles.label}>
-          {t(labelKey)}
+          {label}
         </TicketText>
-        <TicketText size={14} color="stubText" numberOfLines={lineCount}>
+        <TicketText size={size} color="stubText" numberOfLines={lineCount}>
           {value}
         </TicketText>
       </View>
     );
 
+  const renderUserField = (label, value) =>
+    renderField(label, value, {
+      size: isShortText(value) ? 14 : 12,
+      lineCount: 2,
+      style: isShortText(value) ? styles.shortField : styles.longField,
+    });
+
+  const renderNames = (label, names) => {
+    const { text, hiddenCount } = summarizeNames(names, namesWidth);
+    return renderUserField(hiddenCount > 0 ? `${label} +${hiddenCount}` : label, text);
+  };
+
   return (
     <View style={styles.stub}>
-      <View style={styles.fields}>
+      <View style={styles.row}>
         {renderField(
-          'ticket.date',
+          t('ticket.date'),
           `${formatDate(fixture.date, 'full')} · ${formatTipoffTime(fixture)}`,
-          1,
         )}
-        {renderField('ticket.arena', getLocalizedField(fixture, 'arena'), 1)}
-        <View style={styles.tagFields}>
-          {renderField('ticket.companions', companionNames.join(', '), 2)}
-          {renderField('ticket.foods', foodNames.join(', '), 2)}
+        {renderUserField(t('ticket.seat'), seat)}
+      </View>
+      <View style={styles.stampRow}>
+        <View style={styles.fields}>
+          {renderField(t('ticket.arena'), getLocalizedField(fixture, 'arena'))}
+          <View style={styles.row}>
+            {renderNames(t('ticket.companions'), companionNames)}
+            {renderNames(t('ticket.foods'), foodNames)}
+          </View>
+        </View>
+        <View style={seat === '' && styles.raisedStamp}>
+          <ResultStamp result={getAttendanceResult(ticket)} />
         </View>
       </View>
-      <ResultStamp result={getAttendanceResult(ticket)} />
     </View>
   );
 };
@@ -49,16 +71,18 @@ const createStyles = (unit) =>
   StyleSheet.create({
     stub: {
       height: STUB_HEIGHT * unit,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: 6 * unit,
-      paddingLeft: 22 * unit,
+      justifyContent: 'center',
+      gap: 11 * unit,
+      paddingTop: 8 * unit,
+      paddingLeft: 20 * unit,
       paddingRight: 14 * unit,
-      backgroundColor: ticketColors.stub,
     },
+    row: { flexDirection: 'row', gap: 18 * unit },
+    stampRow: { flexDirection: 'row' },
+    raisedStamp: { marginTop: -24 * unit },
     fields: { flex: 1, gap: 11 * unit },
-    tagFields: { flexDirection: 'row', gap: 18 * unit },
-    field: { flexShrink: 1, minWidth: 64 * unit },
+    shortField: { minWidth: 64 * unit },
+    longField: { flexGrow: 1, flexBasis: 0 },
     label: { letterSpacing: unit, textTransform: 'uppercase' },
   });
 
