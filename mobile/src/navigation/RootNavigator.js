@@ -24,6 +24,8 @@ import { selectMyTeamId } from '../features/settings/settingsSlice';
 import LuckyCharmsScreen from '../features/stats/screens/LuckyCharmsScreen';
 import PerformanceScreen from '../features/stats/screens/PerformanceScreen';
 import SplitsScreen from '../features/stats/screens/SplitsScreen';
+import ShareTicketScreen from '../features/share/screens/ShareTicketScreen';
+import DecorateScreen from '../features/sticker/screens/DecorateScreen';
 import TagEditScreen from '../features/tag/screens/TagEditScreen';
 import TagListScreen from '../features/tag/screens/TagListScreen';
 import { useLifecycleEvents } from '../store/useLifecycleEvents';
@@ -32,6 +34,9 @@ import { useTheme } from '../theme/ThemeContext';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
+
+// The iOS back swipe would take over a sticker's drag.
+const DECORATE_OPTIONS = { gestureEnabled: false };
 
 // Not `presentation: 'modal'`: on iOS that covers dialogs, the snackbar and later screens.
 const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureDirection: 'vertical' };
@@ -54,6 +59,8 @@ const RootNavigator = () => {
             <Stack.Screen name="BulkEntry" component={BulkEntryScreen} />
             <Stack.Screen name="Calendar" component={CalendarScreen} />
             <Stack.Screen name="TicketDetail" component={TicketDetailScreen} />
+            <Stack.Screen name="Decorate" component={DecorateScreen} options={DECORATE_OPTIONS} />
+            <Stack.Screen name="ShareTicket" component={ShareTicketScreen} />
             <Stack.Screen name="LuckyCharms" component={LuckyCharmsScreen} />
             <Stack.Screen name="Performance" component={PerformanceScreen} />
             <Stack.Screen name="Splits" component={SplitsScreen} />
