@@ -5,11 +5,14 @@ import { registerAppLinkRoutes } from './features/appLink/appLinkRoutes.js';
 import { registerAuthRoutes } from './features/auth/authRoutes.js';
 import { createMailer } from './features/auth/createMailer.js';
 import { createUserAuthorizationHook } from './features/auth/userAuthorization.js';
+import { pollFeedIfDue } from './features/feed/pollFeedIfDue.js';
 import { createFixtureCache } from './features/fixture/fixtureCache.js';
 import { registerFixtureRoutes } from './features/fixture/fixtureRoutes.js';
 import { registerFixtureImportRoutes } from './features/fixtureImport/fixtureImportRoutes.js';
 import { registerHealthRoutes } from './features/health/healthRoutes.js';
 import { registerInviteRoutes } from './features/invite/inviteRoutes.js';
+import { attachSocketServer } from './features/live/attachSocketServer.js';
+import { registerLiveRoutes } from './features/live/liveRoutes.js';
 import { purgeExpiredRows } from './features/purge/purgeExpiredRows.js';
 import { registerRankingRoutes } from './features/ranking/rankingRoutes.js';
 import { registerTeamRoutes } from './features/team/teamRoutes.js';
@@ -23,6 +26,7 @@ import { schedulePeriodicTask } from './schedulePeriodicTask.js';
 
 const BODY_LIMIT_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
+const FEED_CHECK_INTERVAL_MS = 1000;
 
 // The rate limit covers only these routes: it would cost as much as serving a cached fixture list.
 const registerUncachedRoutes = async (app, services) => {
@@ -33,7 +37,23 @@ const registerUncachedRoutes = async (app, services) => {
   app.register(registerAuthRoutes, services);
   app.register(registerRankingRoutes, services);
   app.register(registerInviteRoutes, services);
+  app.register(registerLiveRoutes, services);
   app.register(registerUsageRoutes, services);
+};
+
+const scheduleBackgroundTasks = (app, { config, database }) => {
+  schedulePeriodicTask(app, {
+    name: 'purge',
+    intervalMs: HOUR_MS,
+    runTask: () => purgeExpiredRows(database),
+  });
+  if (config.fixtureFeedUrl) {
+    schedulePeriodicTask(app, {
+      name: 'feed check',
+      intervalMs: FEED_CHECK_INTERVAL_MS,
+      runTask: () => pollFeedIfDue(database, { feedUrl: config.fixtureFeedUrl, logger: app.log }),
+    });
+  }
 };
 
 /** Builds the Fastify application. It owns its services and closes them in `app.close()`. */
@@ -74,10 +94,7 @@ export const buildApp = (config, { logStream } = {}) => {
   app.register(registerAppLinkRoutes, services);
   app.register(registerUncachedRoutes, services);
 
-  schedulePeriodicTask(app, {
-    name: 'purge',
-    intervalMs: HOUR_MS,
-    runTask: () => purgeExpiredRows(database),
-  });
+  attachSocketServer(app, services);
+  scheduleBackgroundTasks(app, services);
   return app;
 };

@@ -76,6 +76,7 @@ export const CONFIG_VARIABLES = {
     expected: `at least ${MIN_SECRET_LENGTH} printable ASCII characters without spaces`,
     isValid: (value) => value.length >= MIN_SECRET_LENGTH && /^[!-~]+$/.test(value),
   },
+  fixtureFeedUrl: { name: 'FIXTURE_FEED_URL', ...HTTP_URL_RULE },
   trustedProxies: {
     name: 'TRUST_PROXY',
     expected: 'a comma-separated list of IP addresses, CIDR ranges, loopback or uniquelocal',

@@ -20,10 +20,16 @@ const closeApp = async (app) => {
  */
 export const startServer = async (config, options) => {
   const app = buildApp(config, options);
-  const url = await app.listen({
-    host: config.host,
-    port: config.port,
-    listenTextResolver: () => `listening on port ${app.server.address().port}`,
-  });
-  return { url, close: () => closeApp(app) };
+  try {
+    const url = await app.listen({
+      host: config.host,
+      port: config.port,
+      listenTextResolver: () => `listening on port ${app.server.address().port}`,
+    });
+    return { url, close: () => closeApp(app) };
+  } catch (error) {
+    // Open database connections would keep the process running.
+    await app.close();
+    throw error;
+  }
 };

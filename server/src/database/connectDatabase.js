@@ -3,7 +3,7 @@ import { DatabaseUnavailableError } from './DatabaseUnavailableError.js';
 
 // Connecting and then querying a stalled database fails before the app's 8 s request timeout.
 export const CONNECTION_TIMEOUT_MS = 3000;
-const QUERY_TIMEOUT_MS = 4000;
+export const QUERY_TIMEOUT_MS = 4000;
 const STATEMENT_TIMEOUT_MS = 3500;
 // PostgreSQL releases the locks of a process that stops responding in a transaction.
 const IDLE_TRANSACTION_TIMEOUT_MS = 15_000;

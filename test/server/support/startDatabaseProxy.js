@@ -30,6 +30,9 @@ export const startDatabaseProxy = async (context, databaseUrl) => {
     mode = newMode;
     sockets.forEach((socket) => (mode === 'stall' ? socket.unpipe() : socket.destroy()));
   };
+  const forwardNewConnections = () => {
+    mode = 'forward';
+  };
   context.after(() => {
     setMode('reset');
     server.close();
@@ -37,5 +40,5 @@ export const startDatabaseProxy = async (context, databaseUrl) => {
 
   const proxyUrl = new URL(databaseUrl);
   proxyUrl.host = `127.0.0.1:${server.address().port}`;
-  return { databaseUrl: proxyUrl.href, setMode };
+  return { databaseUrl: proxyUrl.href, setMode, forwardNewConnections };
 };

@@ -12,6 +12,7 @@ const TIMESTAMP_COLUMNS = [
   ['sessions', 'last_used_at'],
   ['invites', 'created_at'],
   ['invites', 'expires_at'],
+  ['feed_state', 'polled_at'],
 ];
 
 /** Creates a database for one test file and drops it after the file's tests. */

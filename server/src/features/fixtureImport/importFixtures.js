@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { toKstDateTime } from '@buzzerlog/common/kstDate';
 import { selectFixturesForUpdate, upsertFixtures } from '../fixture/fixtureQueries.js';
-import { readRecordFiles } from './files/readRecordFiles.js';
+import { publishFixtureChanges } from '../live/publishFixtureChanges.js';
+import { parseRecordFile, readRecordFiles } from './files/readRecordFiles.js';
 import { convertJsonToRows, parseRows } from './rows/parseRows.js';
 import { planImport } from './rules/planImport.js';
 
@@ -29,12 +30,11 @@ const importSources = (database, sources, { coerceTypes, now = Date.now(), ...op
       transaction,
       changes.filter(needsWrite).map(({ fixture }) => fixture),
     );
-    return {
-      summary,
-      changes: changes
-        .filter((change) => needsWrite(change) || change.fixture.status === 'live')
-        .map(toPublicChange),
-    };
+    const publicChanges = changes
+      .filter((change) => needsWrite(change) || change.fixture.status === 'live')
+      .map(toPublicChange);
+    await publishFixtureChanges(transaction, publicChanges, now);
+    return { summary, changes: publicChanges };
   });
 };
 
@@ -65,3 +65,7 @@ export const importFixtureRows = async (
 /** Imports JSON and CSV files, and directories of them, as one input. See importFixtureRows. */
 export const importFixtureFiles = async (database, paths, options = {}) =>
   importSources(database, await readRecordFiles(paths), { ...options, coerceTypes: true });
+
+/** Imports the `bytes` of one JSON or CSV file. See importFixtureRows. */
+export const importFixtureContent = async (database, { fileName, bytes }, options) =>
+  importSources(database, [parseRecordFile(bytes, fileName)], { ...options, coerceTypes: true });

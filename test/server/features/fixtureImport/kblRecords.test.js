@@ -4,10 +4,8 @@ import { beforeEach, test } from 'node:test';
 import { getGameResult, isTeamPlaying } from '@buzzerlog/common/gameResult';
 import { selectSeasons } from '../../../../server/src/features/fixture/fixtureQueries.js';
 import { importFixtureFiles } from '../../../../server/src/features/fixtureImport/importFixtures.js';
+import { KBL_RECORDS_DIR, KBL_TEST_OPTIONS } from '../../support/kblRecords.js';
 import { createTestDatabase, deleteFixtures, selectFixtures } from '../../support/testDatabase.js';
-
-const { KBL_RECORDS_DIR } = process.env;
-const TEST_OPTIONS = { skip: !KBL_RECORDS_DIR && 'KBL_RECORDS_DIR is not set' };
 
 const STATUS_COUNTS_BY_SEASON = {
   '2023-24': { final: 291 },
@@ -39,7 +37,7 @@ const formatStanding = (fixtures, teamId) => {
 };
 
 for (const [season, expectedCounts] of Object.entries(STATUS_COUNTS_BY_SEASON)) {
-  test(`${season} has the league's game count`, TEST_OPTIONS, async () => {
+  test(`${season} has the league's game count`, KBL_TEST_OPTIONS, async () => {
     await importRecords(`seasons/${season}.json`);
     const counts = {};
     for (const { status } of await selectFixtures(database, season)) {
@@ -50,7 +48,7 @@ for (const [season, expectedCounts] of Object.entries(STATUS_COUNTS_BY_SEASON)) 
 }
 
 for (const [season, expectedStandings] of Object.entries(STANDINGS_BY_SEASON)) {
-  test(`${season} has the published standings`, TEST_OPTIONS, async () => {
+  test(`${season} has the published standings`, KBL_TEST_OPTIONS, async () => {
     await importRecords(`seasons/${season}.json`);
     const fixtures = await selectFixtures(database, season);
     const standings = expectedStandings
@@ -60,23 +58,23 @@ for (const [season, expectedStandings] of Object.entries(STANDINGS_BY_SEASON)) {
   });
 }
 
-test('every arena in the records is known', TEST_OPTIONS, async () => {
+test('every arena in the records is known', KBL_TEST_OPTIONS, async () => {
   assert.deepEqual((await importRecords('seasons')).summary.unknownArenas, []);
 });
 
-test('a second import changes nothing', TEST_OPTIONS, async () => {
+test('a second import changes nothing', KBL_TEST_OPTIONS, async () => {
   await importRecords('seasons');
   const seasons = await selectSeasons(database);
   assert.equal((await importRecords('seasons')).summary.unchangedCount, 1141);
   assert.deepEqual(await selectSeasons(database), seasons);
 });
 
-test('the playoff CSV gives the same 22 fixtures as the JSON', TEST_OPTIONS, async () => {
+test('the playoff CSV gives the same 22 fixtures as the JSON', KBL_TEST_OPTIONS, async () => {
   await importRecords('seasons/2024-25.json');
   assert.equal((await importRecords('snapshots/playoffs-2024-25.csv')).summary.unchangedCount, 22);
 });
 
-test('a newer list replaces every value of an older one', TEST_OPTIONS, async () => {
+test('a newer list replaces every value of an older one', KBL_TEST_OPTIONS, async () => {
   await importRecords('seasons/2026-27.json');
   const expectedFixtures = await selectFixtures(database);
   await deleteFixtures(database);
@@ -85,7 +83,7 @@ test('a newer list replaces every value of an older one', TEST_OPTIONS, async ()
   assert.deepEqual(await selectFixtures(database), expectedFixtures);
 });
 
-test('an older list after a newer one changes nothing', TEST_OPTIONS, async () => {
+test('an older list after a newer one changes nothing', KBL_TEST_OPTIONS, async () => {
   await importRecords('seasons/2026-27.json');
   assert.deepEqual((await importRecords(OLDER_LIST_PATH)).changes, []);
 });

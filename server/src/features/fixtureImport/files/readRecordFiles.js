@@ -45,8 +45,8 @@ const parseJson = (text, filePath) => {
   }
 };
 
-const readRecordFile = async (filePath) => {
-  const bytes = await readFile(filePath).catch((error) => throwReadError(filePath, error));
+/** Returns the rows in `bytes`. The extension of `filePath` selects JSON or CSV. */
+export const parseRecordFile = (bytes, filePath) => {
   const text = decodeUtf8(bytes, filePath);
   return extname(filePath).toLowerCase() === '.json'
     ? convertJsonToRows(parseJson(text, filePath), filePath)
@@ -58,7 +58,8 @@ export const readRecordFiles = async (paths) => {
   const sources = [];
   for (const path of paths) {
     for (const filePath of await listRecordFiles(path)) {
-      sources.push(await readRecordFile(filePath));
+      const bytes = await readFile(filePath).catch((error) => throwReadError(filePath, error));
+      sources.push(parseRecordFile(bytes, filePath));
     }
   }
   return sources;
