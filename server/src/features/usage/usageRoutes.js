@@ -5,7 +5,7 @@ const USAGE_SCHEMA = {
     installId: UUID_SCHEMA,
     attendanceCount: { type: 'integer', minimum: 0, maximum: 100_000 },
     // The date format alone accepts the year 0, which PostgreSQL refuses.
-    day: { type: 'string', format: 'date', formatMinimum: '1970-01-01' },
+    day: { type: 'string', format: 'date', pattern: '^[1-9]' },
   }),
 };
 
