@@ -11,6 +11,8 @@ import { registerFixtureRoutes } from './features/fixture/fixtureRoutes.js';
 import { registerFixtureImportRoutes } from './features/fixtureImport/fixtureImportRoutes.js';
 import { registerHealthRoutes } from './features/health/healthRoutes.js';
 import { registerInviteRoutes } from './features/invite/inviteRoutes.js';
+import { registerInvitePageRoutes } from './features/invitePage/invitePageRoutes.js';
+import { registerStaticRoutes } from './features/invitePage/staticRoutes.js';
 import { attachSocketServer } from './features/live/attachSocketServer.js';
 import { registerLiveRoutes } from './features/live/liveRoutes.js';
 import { purgeExpiredRows } from './features/purge/purgeExpiredRows.js';
@@ -37,6 +39,7 @@ const registerUncachedRoutes = async (app, services) => {
   app.register(registerAuthRoutes, services);
   app.register(registerRankingRoutes, services);
   app.register(registerInviteRoutes, services);
+  app.register(registerInvitePageRoutes, services);
   app.register(registerLiveRoutes, services);
   app.register(registerUsageRoutes, services);
 };
@@ -92,6 +95,7 @@ export const buildApp = (config, { logStream } = {}) => {
   app.register(registerFixtureRoutes, services);
   app.register(registerFixtureImportRoutes, services);
   app.register(registerAppLinkRoutes, services);
+  app.register(registerStaticRoutes);
   app.register(registerUncachedRoutes, services);
 
   attachSocketServer(app, services);

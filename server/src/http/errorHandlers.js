@@ -32,13 +32,16 @@ const sendError = (reply, { code, message }) => {
   reply.code(HTTP_STATUS_BY_ERROR_CODE[code]).send({ error: { code, message } });
 };
 
-export const handleError = (error, request, reply) => {
+/** Returns an error handler that logs a server fault and calls `sendResponse(reply, apiError)`. */
+export const createErrorHandler = (sendResponse) => (error, request, reply) => {
   const apiError = toApiError(error, request);
   if (HTTP_STATUS_BY_ERROR_CODE[apiError.code] >= 500) {
     request.log.error({ req: request, err: error }, 'request failed');
   }
-  sendError(reply, apiError);
+  sendResponse(reply, apiError);
 };
+
+export const handleError = createErrorHandler(sendError);
 
 // Fastify's default messages for the next two cases repeat the URL, which can contain a token.
 
