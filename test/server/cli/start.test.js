@@ -3,18 +3,11 @@ import { test } from 'node:test';
 import { buildFixture } from '../../fakeServer/buildFixture.js';
 import { executeCommand } from '../support/spawnCommand.js';
 import { spawnTestServer } from '../support/spawnTestServer.js';
-import { createTestDatabase } from '../support/testDatabase.js';
+import { createTestDatabase, hasBlockedQuery } from '../support/testDatabase.js';
 import { prepareServerEnvironment, putFixtures, startTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const { database, databaseUrl } = await createTestDatabase();
-
-const hasBlockedQuery = async () => {
-  const { rowCount } = await database.query(
-    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-  );
-  return rowCount > 0;
-};
 
 test('start exits with the name of a missing variable', async () => {
   const { exitCode, stderr } = await executeCommand('start', {});
@@ -36,7 +29,7 @@ test('SIGTERM lets a request in progress finish before a clean exit', async (con
   await database.runTransaction(async (transaction) => {
     await transaction.query('LOCK TABLE fixtures');
     pendingResponse = putFixtures(url, [buildFixture()]);
-    await waitUntil(hasBlockedQuery);
+    await waitUntil(() => hasBlockedQuery(database));
     child.kill('SIGTERM');
     await waitUntil(() => output.stdout.includes('draining requests'));
   });

@@ -15,13 +15,15 @@ export const registerDevice = (server, user, overrides) =>
  * Connects a socket for the test `context`, or rejects with its `connect_error`. `events` has a
  * line such as `scoreUpdated live 44-61` for each event, and `fixtures` has the payloads.
  */
-export const connectSocket = async (context, server, user, { path } = {}) => {
-  const socket = io(server.url, {
+export const connectSocket = async (context, server, user, extraHeaders) => {
+  const { origin, pathname } = new URL(`${server.url}/socket.io`);
+  const socket = io(origin, {
+    path: pathname,
     transports: ['websocket'],
     auth: { token: user.token },
     forceNew: true,
     reconnection: false,
-    path,
+    extraHeaders,
   });
   context.after(() => socket.close());
 

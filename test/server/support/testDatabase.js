@@ -52,6 +52,20 @@ export const advanceDatabaseTime = async (database, interval) => {
 export const countRows = async (database, table) =>
   (await database.query(`SELECT FROM ${table}`)).rowCount;
 
-/** Returns the rows of every table as text. */
-export const dumpDatabase = async (database) =>
-  (await database.query("SELECT schema_to_xml('public', true, false, '') AS dump")).rows[0].dump;
+/** Returns every value of every table, one on each line. */
+export const dumpDatabase = async (database) => {
+  const tables = await database.query(
+    "SELECT tablename FROM pg_tables WHERE schemaname = 'public'",
+  );
+  const results = await Promise.all(
+    tables.rows.map(({ tablename }) => database.query(`SELECT * FROM ${tablename}`)),
+  );
+  return results.flatMap(({ rows }) => rows.flatMap(Object.values)).join('\n');
+};
+
+export const hasBlockedQuery = async (database) => {
+  const { rowCount } = await database.query(
+    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+  );
+  return rowCount > 0;
+};

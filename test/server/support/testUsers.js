@@ -34,3 +34,6 @@ export const createInviteToken = async (server, sender, fixtureId) =>
 
 export const deleteAccounts = (database) =>
   database.query('DELETE FROM users; DELETE FROM sign_in_codes; DELETE FROM sign_in_failures');
+
+export const getRankingNicknames = async (server, user) =>
+  (await sendRequest(server, 'GET /ranking', { user })).body.map(({ nickname }) => nickname);

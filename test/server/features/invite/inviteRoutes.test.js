@@ -10,6 +10,7 @@ import {
   createInviteToken,
   createRankedUser,
   createUser,
+  getRankingNicknames,
   signInUser,
 } from '../../support/testUsers.js';
 
@@ -34,16 +35,13 @@ const getInvite = (user, token = inviteToken) =>
 const acceptInvite = (user, token = inviteToken, targetServer = server) =>
   sendRequest(targetServer, `POST /invites/${token}/accept`, { user });
 
-const getRankingNicknames = async (user) =>
-  (await sendRequest(server, 'GET /ranking', { user })).body.map(({ nickname }) => nickname);
-
 test('a user who signs in and accepts is in both rankings with the sender', async () => {
   const user = await signInUser(server, 'hana@example.com');
   const profile = { nickname: 'Hana', wins: 0, losses: 1 };
   await sendRequest(server, 'PUT /profile', { user, body: profile });
   await acceptInvite(user);
-  assert.deepEqual(await getRankingNicknames(sender), ['Mina', 'Hana']);
-  assert.deepEqual(await getRankingNicknames(user), ['Mina', 'Hana']);
+  assert.deepEqual(await getRankingNicknames(server, sender), ['Mina', 'Hana']);
+  assert.deepEqual(await getRankingNicknames(server, user), ['Mina', 'Hana']);
 });
 
 test('the link is PUBLIC_URL with a token of 32 hexadecimal characters', async () => {
