@@ -41,6 +41,12 @@
                 <category android:name="android.intent.category.BROWSABLE" />
                 <data android:scheme="buzzerlog" />
             </intent-filter>
+            <intent-filter android:autoVerify="true">
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <category android:name="android.intent.category.BROWSABLE" />
+                <data android:scheme="https" android:host="${linkHost}" android:pathPrefix="/invite/" />
+            </intent-filter>
         </activity>
         <receiver
             android:name=".NextGameWidget"
