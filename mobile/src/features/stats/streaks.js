@@ -31,6 +31,3 @@ export const findStreaks = (attendances) => {
     longestLoss: findLongestStreak('loss'),
   };
 };
-
-export const formatStreak = (streak, t) =>
-  streak ? t(`stats.streakLength.${streak.result}`, { count: streak.attendances.length }) : '—';

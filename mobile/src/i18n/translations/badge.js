@@ -14,7 +14,7 @@ export const en = {
     awayGames: 'Road crew',
     arenas: 'Arena explorer',
     allTeams: 'League scout',
-    postseason: 'Spring basketball',
+    postseason: 'Spring hoops',
     companion: 'Dynamic duo',
     foods: 'Courtside foodie',
   },

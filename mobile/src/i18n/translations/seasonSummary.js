@@ -1,6 +1,6 @@
 export const en = {
   title: 'Season summary',
-  hint: 'Share your {{season}} as one image',
+  hint: '{{season}} in one image',
   attended: 'Attended',
   games_one: 'game',
   games_other: 'games',
@@ -14,11 +14,11 @@ export const en = {
 
 export const ko = {
   title: '시즌 결산',
-  hint: '{{season}} 시즌을 한 장으로 공유해요',
+  hint: '{{season}} 시즌을 한 장으로',
   attended: '직관',
   games_other: '경기',
   bestStreak: '최다 연승',
-  streakWins_other: '연승',
+  streakWins_other: '경기 연속',
   versus: '{{opponent}}전',
   hiddenName: '비밀이에요',
   noCharm: '내 응원이 곧 부적이에요',

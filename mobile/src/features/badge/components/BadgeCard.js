@@ -55,10 +55,16 @@ const BadgeCard = ({ badge }) => {
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    card: { flexGrow: 1, alignItems: 'center', gap: 2, padding: spacing.md },
+    card: {
+      flexGrow: 1,
+      alignItems: 'center',
+      gap: 2,
+      paddingHorizontal: spacing.xs,
+      paddingVertical: spacing.md,
+    },
     earned: { borderColor: colors.accentBorder, backgroundColor: colors.heroSurface },
-    goal: { flexGrow: 1, marginBottom: spacing.sm },
-    progress: { alignSelf: 'stretch', gap: spacing.xs },
+    goal: { flexGrow: 1, marginHorizontal: spacing.xs, marginBottom: spacing.sm },
+    progress: { alignSelf: 'stretch', gap: spacing.xs, marginHorizontal: spacing.sm },
   });
 
 export default BadgeCard;

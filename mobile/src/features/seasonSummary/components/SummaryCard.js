@@ -40,7 +40,7 @@ const SummaryCard = ({ summary, areCompanionsHidden, width }) => {
             </TicketText>
           </View>
           <View style={styles.winRate}>
-            <TicketText font="display" size={84} color="accent">
+            <TicketText font="display" size={76} color="accent">
               {formatWinRate(totals)}
             </TicketText>
             <TicketText size={17} style={styles.totals}>
@@ -73,16 +73,16 @@ const createStyles = (unit) =>
     body: { flex: 1, justifyContent: 'space-between', padding: 18 * unit },
     team: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 * unit },
     teamName: { flexShrink: 1 },
-    winRate: { alignItems: 'center', marginTop: -12 * unit },
+    winRate: { alignItems: 'center', marginTop: -10 * unit },
     totals: { marginTop: -6 * unit },
     results: {
-      height: 26 * unit,
+      height: 20 * unit,
       flexDirection: 'row',
       alignItems: 'flex-end',
       justifyContent: 'center',
       gap: 2 * unit,
     },
-    result: { flex: 1, maxWidth: 14 * unit, borderRadius: 2 * unit },
+    result: { flex: 1, maxWidth: 12 * unit, borderRadius: 2 * unit },
     win: { height: '100%', backgroundColor: ticketColors.accent },
     loss: { height: '45%', backgroundColor: ticketColors.neutralStamp },
   });

@@ -3,12 +3,17 @@ import AppText from '../../../components/AppText';
 import ListGroup from '../../../components/ListGroup';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { spacing } from '../../../theme/theme';
-import { formatStreak } from '../streaks';
 import RecentResults from './RecentResults';
 
 /** Shows the `findStreaks` result `streaks` under the latest results of `attendances`. */
 const StreakList = ({ attendances, streaks }) => {
   const { t, formatDate } = useLocalization();
+
+  // Not an i18next plural: Korean has no `_one` form, but words a single game differently.
+  const formatLength = ({ result, attendances: { length: gameCount } }) =>
+    gameCount === 1
+      ? t(`stats.singleResult.${result}`)
+      : t(`stats.streakLength.${result}`, { gameCount });
 
   const formatDateRange = (streak) => {
     const firstDate = formatDate(streak.attendances.at(-1).fixture.date, 'medium');
@@ -18,7 +23,7 @@ const StreakList = ({ attendances, streaks }) => {
 
   const renderRow = ([name, streak]) => {
     const label = t(`stats.streak.${name}`);
-    const lengthText = formatStreak(streak, t);
+    const lengthText = streak ? formatLength(streak) : '—';
     const dateRange = streak && formatDateRange(streak);
     return (
       <View

@@ -9,7 +9,7 @@ import { useTheme } from '../../../theme/ThemeContext';
 const PLOT_HEIGHT = 76;
 const PLOT_INSET = 4;
 const BASELINE_RATE = 50;
-// Leaves room under the baseline for its label.
+// Leaves room on both sides of the baseline for its label.
 const AXIS_MARGIN_POINTS = 15;
 // LineChart plots in the top three quarters of its height, and reserves the rest for labels.
 const PLOT_HEIGHT_RATIO = 0.75;
@@ -22,6 +22,9 @@ const TrendChart = ({ winRates }) => {
   const axisMin = Math.max(Math.min(...winRates, BASELINE_RATE) - AXIS_MARGIN_POINTS, 0);
   const axisMax = Math.max(...winRates, BASELINE_RATE + AXIS_MARGIN_POINTS);
   const baselineY = PLOT_INSET + (PLOT_HEIGHT * (axisMax - BASELINE_RATE)) / (axisMax - axisMin);
+  // The label is on the side of the baseline that the end of the line leaves free.
+  const rateNearLabel = winRates[Math.floor(winRates.length * 0.9)];
+  const labelY = rateNearLabel < BASELINE_RATE ? baselineY - 5 : baselineY + 13;
   // LineChart leaves one step empty after the last point. The container clips that step.
   const stepWidth = (width - 2 * PLOT_INSET) / (winRates.length - 1);
 
@@ -37,7 +40,7 @@ const TrendChart = ({ winRates }) => {
       />
       <SvgText
         x={width - 2 * PLOT_INSET}
-        y={baselineY + 13}
+        y={labelY}
         textAnchor="end"
         fontFamily={fonts.regular}
         fontSize={11}
@@ -93,7 +96,7 @@ const TrendChart = ({ winRates }) => {
 
 const styles = StyleSheet.create({
   container: { height: PLOT_HEIGHT + 2 * PLOT_INSET, overflow: 'hidden' },
-  // LineChart reads `paddingRight` as the left inset of the plot.
+  // LineChart reads `paddingRight` as the plot's left inset, and applies `paddingTop` twice.
   chart: { paddingTop: PLOT_INSET, paddingRight: PLOT_INSET, marginTop: -PLOT_INSET },
 });
 

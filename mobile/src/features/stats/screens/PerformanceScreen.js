@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
@@ -57,7 +58,11 @@ const PerformanceScreen = ({ route }) => {
             <StreakList attendances={attendances} streaks={streaks} />
           </Section>
           {biggestWin && (
-            <Section icon="trophy" title={t('stats.biggestWin')}>
+            <Section
+              icon="trophy"
+              title={t('stats.biggestWin')}
+              action={season === null && <Badge label={biggestWin.fixture.season} />}
+            >
               <AttendanceRow attendance={biggestWin} />
             </Section>
           )}
