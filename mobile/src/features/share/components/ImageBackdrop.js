@@ -1,9 +1,11 @@
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Circle, Defs, G, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { ticketColors } from '../../../theme/theme';
 
-/** An opaque background of court lines on `color`, with `children` centred on it. */
+const RING_RADII = [170, 202, 234, 266, 298, 330, 362];
+
+/** An opaque background of rings on `color`, with `children` centred on it. */
 const ImageBackdrop = ({ color, width, height, children }) => {
   const gradientId = useId();
   return (
@@ -22,10 +24,10 @@ const ImageBackdrop = ({ color, width, height, children }) => {
           </LinearGradient>
         </Defs>
         <Rect width={360} height={640} fill={`url(#${gradientId})`} />
-        <G fill="none" stroke={ticketColors.text} strokeWidth={2} opacity={0.12}>
-          <Circle cx={180} cy={-40} r={230} />
-          <Path d="M0 320h360" />
-          <Circle cx={180} cy={680} r={230} />
+        <G fill="none" stroke={ticketColors.text} strokeWidth={16} opacity={0.05}>
+          {RING_RADII.map((radius) => (
+            <Circle key={radius} cx={180} cy={320} r={radius} />
+          ))}
         </G>
       </Svg>
       {children}

@@ -1,17 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import ChoiceChips from '../../../components/ChoiceChips';
-import ListGroup from '../../../components/ListGroup';
 import Screen from '../../../components/Screen';
 import StackHeader from '../../../components/StackHeader';
-import SwitchRow from '../../../components/SwitchRow';
-import { spacing } from '../../../theme/theme';
 import { selectTicket } from '../../attendance/attendanceSelectors';
 import PreviewArea from '../components/PreviewArea';
-import SaveImageButton from '../components/SaveImageButton';
-import ShareImageButton from '../components/ShareImageButton';
+import ShareImageControls from '../components/ShareImageControls';
 import { createTicketImage, TICKET_IMAGE_FORMATS } from '../ticketImages';
 
 const ShareTicketScreen = ({ route }) => {
@@ -35,20 +30,12 @@ const ShareTicketScreen = ({ route }) => {
         value={format}
         onChange={setFormat}
       />
-      {ticket.companionNames.length > 0 && (
-        <ListGroup>
-          <SwitchRow
-            icon="eye-off-outline"
-            label={t('share.hideCompanions')}
-            isOn={areCompanionsHidden}
-            onChange={setAreCompanionsHidden}
-          />
-        </ListGroup>
-      )}
-      <View style={styles.actions}>
-        <SaveImageButton image={image} style={styles.action} />
-        <ShareImageButton image={image} style={styles.action} />
-      </View>
+      <ShareImageControls
+        image={image}
+        hasCompanions={ticket.companionNames.length > 0}
+        areCompanionsHidden={areCompanionsHidden}
+        onCompanionsHiddenChange={setAreCompanionsHidden}
+      />
     </>
   );
 
@@ -62,10 +49,5 @@ const ShareTicketScreen = ({ route }) => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
-});
 
 export default ShareTicketScreen;

@@ -39,7 +39,7 @@ const createStyles = (unit) =>
       transform: [{ rotate: '-14deg' }],
     },
     innerRing: { flex: 1, justifyContent: 'center', borderRadius: 47 * unit, borderWidth: unit },
-    text: { textAlign: 'center' },
+    text: { paddingHorizontal: 7 * unit, textAlign: 'center' },
   });
 
 export default ResultStamp;

@@ -11,10 +11,13 @@ import TicketText from './TicketText';
 const HALF_ROW_NAMES_WIDTH = 13;
 const FULL_ROW_NAMES_WIDTH = 29;
 
+const MAX_FULL_SIZE_ARENA_LENGTH = 27;
+
 const TicketStub = ({ ticket }) => {
   const { t, formatDate, getLocalizedField } = useLocalization();
   const styles = useTicketStyles(createStyles);
   const { fixture, seat, companionNames, foodNames } = ticket;
+  const arena = getLocalizedField(fixture, 'arena');
   const namesWidth =
     companionNames.length > 0 && foodNames.length > 0 ? HALF_ROW_NAMES_WIDTH : FULL_ROW_NAMES_WIDTH;
 
@@ -53,7 +56,9 @@ const TicketStub = ({ ticket }) => {
       </View>
       <View style={styles.stampRow}>
         <View style={styles.fields}>
-          {renderField(t('ticket.arena'), getLocalizedField(fixture, 'arena'))}
+          {renderField(t('ticket.arena'), arena, {
+            size: arena.length > MAX_FULL_SIZE_ARENA_LENGTH ? 12 : 14,
+          })}
           <View style={styles.row}>
             {renderNames(t('ticket.companions'), companionNames)}
             {renderNames(t('ticket.foods'), foodNames)}

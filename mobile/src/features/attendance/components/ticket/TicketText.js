@@ -11,7 +11,14 @@ const TicketText = ({ size, font = 'bold', color = 'text', style, ...textProps }
     lineHeight: fontSize * 1.25,
     color: ticketColors[color],
   };
-  return <Text allowFontScaling={false} style={[textStyle, style]} {...textProps} />;
+  return (
+    <Text
+      allowFontScaling={false}
+      lineBreakStrategyIOS="hangul-word"
+      style={[textStyle, style]}
+      {...textProps}
+    />
+  );
 };
 
 export default TicketText;
