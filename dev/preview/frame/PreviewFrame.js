@@ -1,4 +1,5 @@
 import DataPanel from './DataPanel';
+import GamePanel from './GamePanel';
 import LockScreenPanel from './LockScreenPanel';
 import NetworkPanel from './NetworkPanel';
 import WidgetPanel from './WidgetPanel';
@@ -18,6 +19,7 @@ const PreviewFrame = ({ config }) => (
         <LockScreenPanel />
       </div>
       <div className="panel-column">
+        <GamePanel />
         <DataPanel isSampleData={config.isSampleData} />
         <NetworkPanel offlineCookie={config.offlineCookie} />
       </div>

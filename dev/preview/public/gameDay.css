@@ -212,3 +212,16 @@
   border-radius: 16px;
   text-align: start;
 }
+
+.game-buttons {
+  display: grid;
+  grid-auto-columns: 1fr;
+  grid-auto-flow: column;
+  gap: 8px;
+  margin-top: 12px;
+}
+
+.game-buttons button:disabled {
+  opacity: 0.4;
+  cursor: default;
+}

@@ -1,13 +1,17 @@
-import { MINUTE_MS } from '@buzzerlog/common/kstDate';
 import { getLocalizedField } from '../../utils/format';
-import { hasScores } from '../fixture/fixtureText';
+import { getLastReportTimestamp, isLive, STALE_AFTER_MS } from './liveRules';
+import {
+  formatPeriod,
+  formatQuarter,
+  formatScoreLine,
+  formatStatus,
+  joinTexts,
+} from './liveScoreText';
 import { buildScoreUrl } from './scoreUrl';
 
-const STALE_AFTER_MS = 10 * MINUTE_MS;
-const QUARTER_NUMBERS = [1, 2, 3, 4];
-const OVERTIME_NUMBERS = [1, 2, 3, 4, 5, 6];
-
-const joinTexts = (...texts) => texts.filter(Boolean).join(' · ');
+// Four quarters and six overtimes.
+const LABELLED_QUARTERS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
+const STATUSES = ['scheduled', 'live', 'final', 'postponed'];
 
 const buildTeam = (team, language) => ({
   name: getLocalizedField(team, 'shortName', language),
@@ -16,50 +20,32 @@ const buildTeam = (team, language) => ({
 
 // The Live Activity's refresh button runs no JavaScript, so it looks up its texts here.
 const buildLabels = (t) => ({
-  quarters: [
-    ...QUARTER_NUMBERS.map((number) => t('liveScore.quarter', { number })),
-    ...OVERTIME_NUMBERS.map((number) => t('liveScore.overtime', { number })),
-  ],
-  statuses: {
-    scheduled: t('liveScore.tipoff'),
-    live: t('fixture.status.live'),
-    final: t('fixture.status.final'),
-    postponed: t('fixture.status.postponed'),
-  },
+  quarters: LABELLED_QUARTERS.map((quarter) => formatQuarter(quarter, t)),
+  statuses: Object.fromEntries(STATUSES.map((status) => [status, formatStatus(status, t)])),
   stale: t('liveScore.stale'),
   refresh: t('liveScore.refresh'),
 });
 
-const buildScoreboard = (fixture, { apiUrl, language, t }) => {
-  const labels = buildLabels(t);
-  const isLive = fixture.status === 'live';
-  const quarterText = isLive && fixture.quarter ? labels.quarters[fixture.quarter - 1] : undefined;
-  return {
-    homeTeam: buildTeam(fixture.homeTeam, language),
-    awayTeam: buildTeam(fixture.awayTeam, language),
-    homeScore: fixture.homeScore ?? 0,
-    awayScore: fixture.awayScore ?? 0,
-    periodText: quarterText ?? labels.statuses[fixture.status],
-    gameClock: isLive ? fixture.gameClock : null,
-    scoreUrl: buildScoreUrl(apiUrl, fixture),
-    staleAfterMs: STALE_AFTER_MS,
-    labels,
-  };
-};
+const buildScoreboard = (fixture, { apiUrl, language, t }) => ({
+  homeTeam: buildTeam(fixture.homeTeam, language),
+  awayTeam: buildTeam(fixture.awayTeam, language),
+  homeScore: fixture.homeScore ?? 0,
+  awayScore: fixture.awayScore ?? 0,
+  periodText: formatPeriod(fixture, t),
+  gameClock: isLive(fixture) ? fixture.gameClock : null,
+  scoreUrl: buildScoreUrl(apiUrl, fixture),
+  staleAfterMs: STALE_AFTER_MS,
+  labels: buildLabels(t),
+});
 
-const buildNotificationTexts = (fixture, scoreboard, t) => {
-  const { homeTeam, awayTeam, homeScore, awayScore, periodText, gameClock, labels } = scoreboard;
-  return {
-    channelName: t('liveScore.title'),
-    title: hasScores(fixture)
-      ? `${homeTeam.name} ${homeScore} : ${awayScore} ${awayTeam.name}`
-      : t('fixture.matchup', { homeTeam: homeTeam.name, awayTeam: awayTeam.name }),
-    body: joinTexts(periodText, gameClock),
-    staleBody: joinTexts(periodText, gameClock, labels.stale),
-    reminderBody: t('liveScore.tipoffReminder'),
-    stopLabel: t('liveScore.stop'),
-  };
-};
+const buildNotificationTexts = (fixture, { periodText, gameClock, labels }, { language, t }) => ({
+  channelName: t('liveScore.title'),
+  title: formatScoreLine(fixture, { language, t }),
+  body: joinTexts(periodText, gameClock),
+  staleBody: joinTexts(periodText, gameClock, labels.stale),
+  reminderBody: t('liveScore.tipoffReminder'),
+  stopLabel: t('liveScore.stop'),
+});
 
 /**
  * Returns the payload of the `lockScreen` service. `fixture` has `homeTeam` and `awayTeam`, and
@@ -70,8 +56,8 @@ export const buildLockScreenContent = (fixture, options) => {
   return {
     fixtureId: fixture.id,
     tipoffAt: Date.parse(fixture.tipoff),
-    staleAt: Date.parse(fixture.reportedAt ?? fixture.tipoff) + STALE_AFTER_MS,
+    staleAt: getLastReportTimestamp(fixture) + STALE_AFTER_MS,
     scoreboard,
-    notification: buildNotificationTexts(fixture, scoreboard, options.t),
+    notification: buildNotificationTexts(fixture, scoreboard, options),
   };
 };

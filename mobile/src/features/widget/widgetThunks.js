@@ -9,11 +9,10 @@ import {
   selectMyTeamFixtures,
 } from '../fixture/fixtureSelectors';
 import { refreshFixtures } from '../fixture/fixtureThunks';
+import { hasEnded } from '../liveScore/liveRules';
 import { selectLanguage } from '../settings/settingsSlice';
 import { selectWrittenTimelineJson, timelineWritten } from './widgetSlice';
 import { buildWidgetTimeline, findDueResultCheck } from './widgetTimeline';
-
-const ENDED_STATUSES = ['final', 'postponed'];
 
 const buildCurrentTimeline = (state, { apiUrl, clock, i18n }) => {
   // The store's date does not advance while the app is in the background.
@@ -52,9 +51,7 @@ export const updateWidget = () =>
 const fetchHasEnded = async (api, fixture) => {
   try {
     const dayFixtures = await api.getFixturesOnDate(fixture.date);
-    return dayFixtures.some(
-      ({ id, status }) => id === fixture.id && ENDED_STATUSES.includes(status),
-    );
+    return dayFixtures.some((dayFixture) => dayFixture.id === fixture.id && hasEnded(dayFixture));
   } catch (error) {
     if (error instanceof ApiError) {
       return false;

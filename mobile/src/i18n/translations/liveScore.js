@@ -7,6 +7,10 @@ export const en = {
   stale: 'stale',
   refresh: 'Refresh score',
   stop: 'Stop',
+  lastUpdate: 'Last update {{time}}',
+  showOnLockScreen: 'Show on lock screen',
+  promptTitle: 'Your team is playing now',
+  promptMessage: 'Follow the score here and on your lock screen.',
 };
 
 export const ko = {
@@ -18,4 +22,8 @@ export const ko = {
   stale: '점수 업데이트가 늦어지고 있어요',
   refresh: '점수 새로고침',
   stop: '그만 보기',
+  lastUpdate: '{{time}} 기준',
+  showOnLockScreen: '잠금 화면에서 보기',
+  promptTitle: '마이팀이 경기 중이에요',
+  promptMessage: '홈과 잠금 화면에서 점수를 실시간으로 보세요.',
 };

@@ -1,0 +1,91 @@
+import { v4 as createUuid } from 'uuid';
+import { selectAccount, selectSignedInUserId, updateAccount } from '../auth/authSlice';
+import { readSessionToken } from '../auth/sessionThunks';
+import { selectIsResultPushOn } from '../notification/notificationSlice';
+import { selectIsLiveOn, selectWatchedFixture } from './liveScoreSelectors';
+import {
+  gatewayUpdated,
+  gatewayUserChanged,
+  selectCanHoldSocket,
+  selectGatewayState,
+} from './liveScoreSlice';
+
+const selectPushToken = (state) => selectAccount(state)?.pushToken ?? null;
+
+export const selectNeedsRegistration = (state) =>
+  selectIsLiveOn(state) || selectIsResultPushOn(state);
+
+// `pushToken` stays stored until the backend confirms its deletion, also across restarts.
+export const selectNeedsGateway = (state) =>
+  selectCanHoldSocket(state) && (selectNeedsRegistration(state) || selectPushToken(state) !== null);
+
+/** Calls `sendRequest` unless the backend has confirmed that `field` is `value`. */
+const sendIfChanged = (field, value, sendRequest) => async (dispatch, getState) => {
+  if (selectGatewayState(getState())[field] !== value) {
+    // A request without a response may still have been applied.
+    dispatch(gatewayUpdated({ [field]: undefined }));
+    await sendRequest();
+    dispatch(gatewayUpdated({ [field]: value }));
+  }
+};
+
+const updateWatch =
+  () =>
+  (dispatch, getState, { pushGateway }) => {
+    const fixtureId = selectWatchedFixture(getState())?.id ?? null;
+    return dispatch(
+      sendIfChanged('fixtureId', fixtureId, () =>
+        fixtureId === null ? pushGateway.stopLive() : pushGateway.startLive(fixtureId),
+      ),
+    );
+  };
+
+const registerDevice =
+  () =>
+  async (dispatch, getState, { pushGateway }) => {
+    const pushToken = selectPushToken(getState()) ?? createUuid();
+    await dispatch(
+      sendIfChanged('pushToken', pushToken, async () => {
+        await dispatch(updateAccount({ pushToken }));
+        await pushGateway.register(pushToken);
+      }),
+    );
+  };
+
+const unregisterDevice =
+  () =>
+  async (dispatch, getState, { pushGateway }) => {
+    await dispatch(sendIfChanged('pushToken', null, pushGateway.unregister));
+    await dispatch(updateAccount({ pushToken: null }));
+  };
+
+const sendGatewayChanges =
+  () =>
+  async (dispatch, getState, { pushGateway }) => {
+    if (!selectNeedsGateway(getState())) {
+      pushGateway.disconnect();
+      dispatch(gatewayUserChanged(null));
+      return;
+    }
+    const userId = selectSignedInUserId(getState());
+    if (selectGatewayState(getState()).userId !== userId) {
+      const sessionToken = await dispatch(readSessionToken());
+      if (sessionToken === null) {
+        return;
+      }
+      pushGateway.connect(sessionToken);
+      dispatch(gatewayUserChanged(userId));
+    }
+    const needsRegistration = selectNeedsRegistration(getState());
+    await dispatch(updateWatch());
+    await dispatch(needsRegistration ? registerDevice() : unregisterDevice());
+  };
+
+/**
+ * Makes the connection, the watch and the device registration match the state. It never rejects:
+ * the next call repeats a failed request.
+ */
+export const updateGateway =
+  () =>
+  (dispatch, getState, { gatewayQueue }) =>
+    Promise.allSettled([gatewayQueue.runTask(() => dispatch(sendGatewayChanges()))]);
