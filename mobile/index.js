@@ -1,9 +1,10 @@
 // Hermes has no crypto.getRandomValues, so this polyfill must load before uuid.
 import 'react-native-get-random-values';
 import { API_URL } from '@env';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, Platform } from 'react-native';
 import App from './App';
 import { name as appName } from './app.json';
+import { createPushGateway } from './src/api/pushGateway';
 import { createRuntime } from './src/createRuntime';
 import { appearance } from './src/services/appearance';
 import { appState } from './src/services/appState';
@@ -45,6 +46,7 @@ const runtime = createRuntime({
   notifications: createNotifications(),
   photoLibrary,
   photoPicker,
+  pushGateway: createPushGateway({ apiUrl: API_URL, platform: Platform.OS }),
   sharing,
   systemSettings,
   viewCapture,

@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { AppRegistry } from 'react-native';
 import App from '../../mobile/App';
 import { createRuntime } from '../../mobile/src/createRuntime';
+import { connectGamePanel } from './connectGamePanel';
 import PreviewFrame from './frame/PreviewFrame';
 import { createFakeServices } from './services/createFakeServices';
 
@@ -14,6 +15,7 @@ const loadFont = async ({ family, url }) => {
 
 const renderApp = async (rootTag, config) => {
   const runtime = createRuntime(await createFakeServices(config));
+  connectGamePanel(runtime);
   AppRegistry.registerComponent('BuzzerLog', () => App);
   AppRegistry.runApplication('BuzzerLog', { rootTag, initialProps: { runtime } });
 };

@@ -1,3 +1,4 @@
+import { clock } from '../../../mobile/src/services/clock';
 import { createFakeDatabase } from './createFakeDatabase';
 import { createFakeDocumentPicker } from './createFakeDocumentPicker';
 import { createFakeFileSystem } from './createFakeFileSystem';
@@ -5,6 +6,7 @@ import { createFakeKeychain } from './createFakeKeychain';
 import { createFakeNetwork } from './createFakeNetwork';
 import { createFakePhotoLibrary } from './createFakePhotoLibrary';
 import { createFakePhotoPicker } from './createFakePhotoPicker';
+import { createFakePushGateway } from './createFakePushGateway';
 import { createFakeSharing } from './createFakeSharing';
 import { createFakeViewCapture } from './createFakeViewCapture';
 import { createFakeZipArchive } from './createFakeZipArchive';
@@ -22,9 +24,11 @@ import { fakeWidget } from './fakeWidget';
 /** Returns a browser implementation of each service that mobile/index.js gives the app. */
 export const createFakeServices = async ({ apiPath, fonts, offlineCookie, storageName }) => {
   const fileSystem = await createFakeFileSystem(storageName);
+  const apiUrl = `${window.location.origin}${apiPath}`;
+  const network = createFakeNetwork(offlineCookie);
   return {
-    apiUrl: `${window.location.origin}${apiPath}`,
-    clock: { getNow: () => Date.now() },
+    apiUrl,
+    clock,
     database: createFakeDatabase(storageName),
     fileSystem,
     documentPicker: createFakeDocumentPicker(fileSystem),
@@ -34,7 +38,8 @@ export const createFakeServices = async ({ apiPath, fonts, offlineCookie, storag
     sharing: createFakeSharing(fileSystem),
     systemSettings: fakeSystemSettings,
     viewCapture: createFakeViewCapture(fileSystem, fonts),
-    network: createFakeNetwork(offlineCookie),
+    network,
+    pushGateway: createFakePushGateway(apiUrl, network),
     appState: fakeAppState,
     appearance: fakeAppearance,
     keychain: createFakeKeychain(storageName),

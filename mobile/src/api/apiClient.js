@@ -4,6 +4,7 @@ import { ApiError, NETWORK_ERROR } from './ApiError';
 import { createAuthApi } from './authApi';
 import { createFixtureApi } from './fixtureApi';
 import { createInviteApi } from './inviteApi';
+import { createLiveApi } from './liveApi';
 import { createRankingApi } from './rankingApi';
 import { createUsageApi } from './usageApi';
 
@@ -29,6 +30,7 @@ export const createApiClient = ({ apiUrl }) => {
     ...createAuthApi(httpClient),
     ...createFixtureApi(httpClient),
     ...createInviteApi(httpClient),
+    ...createLiveApi(httpClient),
     ...createRankingApi(httpClient),
     ...createUsageApi(httpClient),
   };

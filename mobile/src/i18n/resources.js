@@ -10,6 +10,7 @@ import * as common from './translations/common';
 import * as fixture from './translations/fixture';
 import * as home from './translations/home';
 import * as invite from './translations/invite';
+import * as notification from './translations/notification';
 import * as privacy from './translations/privacy';
 import * as ranking from './translations/ranking';
 import * as liveScore from './translations/liveScore';
@@ -38,6 +39,7 @@ const SECTIONS = {
   fixture,
   home,
   invite,
+  notification,
   privacy,
   ranking,
   liveScore,

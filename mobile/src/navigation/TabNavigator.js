@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import RecordsScreen from '../features/attendance/screens/RecordsScreen';
 import HomeScreen from '../features/home/screens/HomeScreen';
 import { usePendingInviteNavigation } from '../features/invite/usePendingInviteNavigation';
+import { useResultNavigation } from '../features/notification/useResultNavigation';
 import FriendsScreen from '../features/ranking/screens/FriendsScreen';
 import StatsScreen from '../features/stats/screens/StatsScreen';
 import TabBar from './TabBar';
@@ -14,6 +15,7 @@ const renderTabBar = (tabBarProps) => <TabBar {...tabBarProps} />;
 const TabNavigator = () => {
   const { t } = useTranslation();
   usePendingInviteNavigation();
+  useResultNavigation();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} options={{ title: t('home.title') }} />

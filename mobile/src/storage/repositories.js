@@ -40,6 +40,12 @@ export const createInviteRepository = (jsonDatabase) => ({
   writePendingToken: (token) => jsonDatabase.writeEntries([['pendingInviteToken', token]]),
 });
 
+export const createGameDayRepository = (jsonDatabase) => ({
+  writeNotifiedFixtureIds: (ids) => jsonDatabase.writeEntries([['notifiedFixtureIds', ids]]),
+
+  writeStoppedFixtureIds: (ids) => jsonDatabase.writeEntries([['stoppedFixtureIds', ids]]),
+});
+
 export const createUsageRepository = (jsonDatabase) => ({
   writeUsage: (usage) => jsonDatabase.writeEntries([['usage', usage]]),
 });

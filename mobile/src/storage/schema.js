@@ -5,6 +5,7 @@ import { isPendingInviteToken } from '../features/invite/inviteShapes';
 import { isRanking } from '../features/ranking/rankingShapes';
 import { isSettings } from '../features/settings/settingsShape';
 import { isUsage } from '../features/usage/usageShape';
+import { isArrayOf, isString } from '../utils/shape';
 
 export const SCHEMA_VERSION = 1;
 
@@ -19,6 +20,8 @@ export const ENTRY_TYPES = {
   account: { isValid: isStoredAccount, isCache: true },
   ranking: { isValid: isRanking, isCache: true },
   pendingInviteToken: { isValid: isPendingInviteToken, isCache: true },
+  notifiedFixtureIds: { isValid: isArrayOf(isString), isCache: true },
+  stoppedFixtureIds: { isValid: isArrayOf(isString), isCache: true },
   usage: { isValid: isUsage, isCache: true },
   teams: { isValid: isTeamList, isCache: true },
   seasonIndex: { isValid: isSeasonIndex, isCache: true },

@@ -6,6 +6,10 @@ import { startFixtureListeners } from '../features/fixture/fixtureListeners';
 import { fixtureReducer } from '../features/fixture/fixtureSlice';
 import { startInviteListeners } from '../features/invite/inviteListeners';
 import { inviteReducer } from '../features/invite/inviteSlice';
+import { startLiveScoreListeners } from '../features/liveScore/liveScoreListeners';
+import { liveScoreReducer } from '../features/liveScore/liveScoreSlice';
+import { startNotificationListeners } from '../features/notification/notificationListeners';
+import { notificationReducer } from '../features/notification/notificationSlice';
 import { startRankingListeners } from '../features/ranking/rankingListeners';
 import { rankingReducer } from '../features/ranking/rankingSlice';
 import { startSettingsListeners } from '../features/settings/settingsListeners';
@@ -22,6 +26,8 @@ const REDUCERS = {
   fixture: fixtureReducer,
   invite: inviteReducer,
   lifecycle: lifecycleReducer,
+  liveScore: liveScoreReducer,
+  notification: notificationReducer,
   ranking: rankingReducer,
   settings: settingsReducer,
   widget: widgetReducer,
@@ -51,6 +57,8 @@ export const createStore = (dependencies) => {
     startAuthListeners(startListening);
     startRankingListeners(startListening);
     startInviteListeners(startListening);
+    startLiveScoreListeners(startListening);
+    startNotificationListeners(startListening);
     startUsageListeners(startListening);
   };
 

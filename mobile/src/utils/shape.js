@@ -3,6 +3,8 @@
 
 export const isString = (value) => typeof value === 'string';
 
+export const isBoolean = (value) => typeof value === 'boolean';
+
 export const isDateTime = (value) => isString(value) && !Number.isNaN(Date.parse(value));
 
 export const isOneOf = (options) => (value) => options.includes(value);

@@ -11,5 +11,8 @@ export const createSingleFlight = () => {
       }
       return promisesByKey.get(key);
     },
+
+    /** Resolves when the run in progress for `key`, if any, has succeeded or failed. */
+    waitForTask: (key) => Promise.allSettled([promisesByKey.get(key)]),
   };
 };

@@ -1,6 +1,4 @@
-import { hasShape, isNullOr, isOneOf, isString } from '../../utils/shape';
-
-const isBoolean = isOneOf([true, false]);
+import { hasShape, isBoolean, isNullOr, isString } from '../../utils/shape';
 
 const isTotals = hasShape({ wins: Number.isInteger, losses: Number.isInteger });
 
@@ -25,4 +23,6 @@ export const isStoredAccount = hasShape({
   acknowledgedProfile: isNullOr(isProfile),
   // A request without a response may have been applied, so acknowledgedProfile may be outdated.
   hasUnacknowledgedWrite: isBoolean,
+  // The random id of this phone, while the server may have a device registration.
+  pushToken: isNullOr(isString),
 });

@@ -17,6 +17,7 @@ const buildAccount = ({ userId, email, profile }, localTotals) => {
     retainedTotals: hasMoreGames ? { wins: profile.wins, losses: profile.losses } : null,
     acknowledgedProfile: profile,
     hasUnacknowledgedWrite: false,
+    pushToken: null,
   };
 };
 

@@ -1,4 +1,4 @@
-import { hasShape, isNullOr, isOneOf, isString } from '../../utils/shape';
+import { hasShape, isBoolean, isNullOr, isOneOf, isString } from '../../utils/shape';
 
 export const LANGUAGES = ['ko', 'en'];
 export const THEME_MODES = ['system', 'light', 'dark'];
@@ -7,4 +7,6 @@ export const isSettings = hasShape({
   myTeamId: isNullOr(isString),
   language: isOneOf(LANGUAGES),
   themeMode: isOneOf(THEME_MODES),
+  liveOn: isBoolean,
+  resultPushOn: isBoolean,
 });

@@ -2,7 +2,13 @@ import { createSlice } from '@reduxjs/toolkit';
 import { storedStateLoaded } from '../../store/lifecycleSlice';
 import { queueWrite } from '../../store/queueWrite';
 
-export const DEFAULT_SETTINGS = { myTeamId: null, language: 'ko', themeMode: 'system' };
+export const DEFAULT_SETTINGS = {
+  myTeamId: null,
+  language: 'ko',
+  themeMode: 'system',
+  liveOn: false,
+  resultPushOn: false,
+};
 
 const settingsSlice = createSlice({
   name: 'settings',

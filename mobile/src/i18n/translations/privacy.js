@@ -34,7 +34,7 @@ export const en = {
   alerts: {
     label: 'Live scores and results',
     description:
-      "While they're on: a random id for this phone, whether it runs iOS or Android, and the game you're following until it ends.",
+      "While either is on: a random id for this phone, and whether it runs iOS or Android. With Live score on, also the one game you're following (your team's, or one you logged) until it ends.",
   },
   usage: {
     label: 'Usage count',
@@ -80,7 +80,7 @@ export const ko = {
   alerts: {
     label: '실시간 점수와 결과 알림',
     description:
-      '켜 둔 동안 이 휴대폰의 무작위 ID와 iOS·Android 구분을 저장하고, 보고 있는 경기는 끝날 때까지만 저장해요.',
+      '켜 둔 동안 이 휴대폰의 무작위 ID와 iOS·Android 구분을 저장하고, 실시간 점수로 보는 경기(마이팀 경기나 기록한 경기) 하나는 끝날 때까지만 저장해요.',
   },
   usage: {
     label: '사용 통계',

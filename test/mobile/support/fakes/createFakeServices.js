@@ -10,6 +10,7 @@ import { createFakeLinks } from './fakeLinks';
 import { createFakeLockScreen } from './fakeLockScreen';
 import { createFakeNotifications } from './fakeNotifications';
 import { createFakePhotoLibrary } from './fakePhotoLibrary';
+import { createFakePushGateway } from './fakePushGateway';
 import { createFakeSharing } from './fakeSharing';
 import { createFakeViewCapture } from './fakeViewCapture';
 import { createFakeWidget } from './fakeWidget';
@@ -41,6 +42,7 @@ export const createFakeServices = ({ apiUrl, language, now }) => ({
   notifications: createFakeNotifications(),
   photoLibrary: createFakePhotoLibrary(),
   photoPicker: { pickPhoto: jest.fn(async () => null) },
+  pushGateway: createFakePushGateway(),
   sharing: createFakeSharing(),
   systemSettings: { openAppSettings: jest.fn(async () => {}) },
   viewCapture: createFakeViewCapture(),

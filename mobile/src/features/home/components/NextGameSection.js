@@ -12,19 +12,21 @@ import {
 } from '../../fixture/fixtureSelectors';
 import { selectRefreshError } from '../../fixture/fixtureSlice';
 import { useFixtureRefresh } from '../../fixture/useFixtureRefresh';
+import { selectLiveFixture } from '../../liveScore/liveScoreSelectors';
 import NextGameCard from './NextGameCard';
 
 const NextGameSection = () => {
   const { t } = useTranslation();
   const { isRefreshing, handleRefresh } = useFixtureRefresh();
   const nextFixture = useSelector(selectNextFixture);
+  const liveFixture = useSelector(selectLiveFixture);
   const isCached = useSelector((state) =>
     selectAreSeasonsCached(state, selectCurrentSeasons(state)),
   );
   const hasRefreshFailed = useSelector(selectRefreshError) !== null;
 
   if (nextFixture) {
-    return <NextGameCard fixture={nextFixture} />;
+    return nextFixture === liveFixture ? null : <NextGameCard fixture={nextFixture} />;
   }
   if (isCached) {
     return (

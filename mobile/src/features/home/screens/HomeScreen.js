@@ -11,6 +11,7 @@ import AddGameButton from '../../attendance/components/AddGameButton';
 import AttendanceRow from '../../attendance/components/AttendanceRow';
 import NoRecordsState from '../../attendance/components/NoRecordsState';
 import { useFixtureRefresh } from '../../fixture/useFixtureRefresh';
+import LiveScoreSection from '../../liveScore/components/LiveScoreSection';
 import GameDayButton from '../components/GameDayButton';
 import NextGameSection from '../components/NextGameSection';
 import StorageWarnings from '../components/StorageWarnings';
@@ -32,6 +33,7 @@ const HomeScreen = ({ navigation }) => {
         }
       >
         <StorageWarnings />
+        <LiveScoreSection />
         <NextGameSection />
         <GameDayButton />
         <WinRateCard onPress={() => navigation.navigate('Stats')} />

@@ -6,6 +6,7 @@ import ScrollContent from '../../../components/ScrollContent';
 import StackHeader from '../../../components/StackHeader';
 import AccountCard from '../../auth/components/AccountCard';
 import AccountSettings from '../../auth/components/AccountSettings';
+import GameDaySettings from '../../notification/components/GameDaySettings';
 import RankingSettings from '../../ranking/components/RankingSettings';
 import DisplaySettings from '../components/DisplaySettings';
 import MyTeamCard from '../components/MyTeamCard';
@@ -18,6 +19,7 @@ const SettingsScreen = ({ navigation }) => {
       <ScrollContent>
         <AccountCard />
         <MyTeamCard onPress={() => navigation.navigate('MyTeam')} />
+        <GameDaySettings />
         <RankingSettings />
         <ListGroup title={t('records.title')}>
           <ListRow
