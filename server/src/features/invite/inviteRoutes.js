@@ -4,7 +4,10 @@ import { authenticateToken } from '../auth/sessionQueries.js';
 import { acceptInvite, buildInviteUrl, createInvite, readInvite } from './invites.js';
 
 const INVITE_SCHEMA = {
-  body: buildObjectSchema({}, { fixtureId: { ...FIXTURE_ID_SCHEMA, nullable: true } }),
+  body: {
+    ...buildObjectSchema({}, { fixtureId: { ...FIXTURE_ID_SCHEMA, nullable: true } }),
+    nullable: true,
+  },
 };
 
 export const registerInviteRoutes = async (app, { config, database, requireUser }) => {
@@ -14,7 +17,7 @@ export const registerInviteRoutes = async (app, { config, database, requireUser 
     async (request, reply) => {
       const { token, expiresAt } = await createInvite(database, {
         senderId: request.userId,
-        fixtureId: request.body.fixtureId ?? null,
+        fixtureId: request.body?.fixtureId ?? null,
       });
       reply.code(201);
       return { token, url: buildInviteUrl(config.publicUrl, token), expiresAt };

@@ -27,7 +27,7 @@ beforeEach(async () => {
   inviteToken = await createInviteToken(server, sender, FIXTURE.id);
 });
 
-const postInvite = (user, body = {}) => sendRequest(server, 'POST /invites', { user, body });
+const postInvite = (user, body) => sendRequest(server, 'POST /invites', { user, body });
 
 const getInvite = (user, token = inviteToken) =>
   sendRequest(server, `GET /invites/${token}`, { user });
