@@ -1,7 +1,9 @@
 import { normalizeText } from '@buzzerlog/common/text';
-import { updateAccount } from '../auth/authSlice';
+import { countGames } from '@buzzerlog/common/winRate';
+import { selectRetainedTotals, updateAccount } from '../auth/authSlice';
 import { queueAccountTask } from '../auth/queueAccountTask';
 import { sendAuthorizedRequest } from '../auth/sessionThunks';
+import { selectTotals } from '../stats/statsSelectors';
 import { selectDesiredProfile, selectIsProfilePending } from './profileSelectors';
 
 export const saveNickname = (nickname) => updateAccount({ nickname: normalizeText(nickname) });
@@ -13,6 +15,14 @@ export const leaveRanking = () => updateAccount({ rankingOn: false });
 
 /** Publishes this phone's totals in place of those retained at sign-in. */
 export const resumeTotalsUpload = () => updateAccount({ retainedTotals: null });
+
+/** Ends the pause if this phone's totals now cover at least as many games as the retained ones. */
+export const resolveTotalsConflict = () => async (dispatch, getState) => {
+  const retainedTotals = selectRetainedTotals(getState());
+  if (retainedTotals && countGames(selectTotals(getState())) >= countGames(retainedTotals)) {
+    await dispatch(resumeTotalsUpload());
+  }
+};
 
 /** Sends the pending upload or deletion, if any. Call it inside `queueAccountTask`. */
 export const sendPendingProfile = () => async (dispatch, getState) => {

@@ -1,7 +1,9 @@
 import { hasChanged } from '../../store/hasChanged';
 import { isOpenOrReconnect } from '../../store/lifecycleSlice';
 import { selectAttendancesById } from '../attendance/attendanceSlice';
+import { backupRestored } from '../backup/backupActions';
 import { selectDesiredProfile, selectIsProfilePending } from './profileSelectors';
+import { resolveTotalsConflict } from './profileThunks';
 import { refreshRanking } from './rankingThunks';
 
 // Any change to a record retries a failed request, even if it leaves the totals as they are.
@@ -20,5 +22,10 @@ export const startRankingListeners = (startListening) => {
     predicate: (action, state, previousState) =>
       REFRESH_PREDICATES.some((predicate) => predicate(action, state, previousState)),
     effect: (action, { dispatch }) => dispatch(refreshRanking()),
+  });
+
+  startListening({
+    actionCreator: backupRestored,
+    effect: (action, { dispatch }) => dispatch(resolveTotalsConflict()),
   });
 };

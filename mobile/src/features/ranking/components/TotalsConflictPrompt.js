@@ -10,6 +10,7 @@ import Icon from '../../../components/Icon';
 import { useWriteDispatch } from '../../../store/useWriteDispatch';
 import { spacing } from '../../../theme/theme';
 import { selectIsRankingOn, selectRetainedTotals } from '../../auth/authSlice';
+import OpenRestoreButton from '../../backup/components/OpenRestoreButton';
 import { selectTotals } from '../../stats/statsSelectors';
 import { resumeTotalsUpload } from '../profileThunks';
 
@@ -46,6 +47,7 @@ const TotalsConflictPrompt = () => {
       <AppText variant="caption" color="textSecondary">
         {t('ranking.conflict.message', totalsTexts)}
       </AppText>
+      <OpenRestoreButton variant="primary" />
       <Button
         variant="secondary"
         label={t('ranking.conflict.useLocal')}
