@@ -1,9 +1,10 @@
-import { exists, mkdir, unlink } from '@dr.pogodin/react-native-fs';
+import { exists, mkdir, readDir, unlink } from '@dr.pogodin/react-native-fs';
 import { fileSystem } from '../../../mobile/src/services/fileSystem';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   exists: jest.fn(),
   mkdir: jest.fn(),
+  readDir: jest.fn(),
   unlink: jest.fn(),
 }));
 
@@ -38,4 +39,21 @@ test('deletePath rejects when an existing path cannot be deleted', async () => {
 
 test('getFileUri returns a percent-encoded file URI', () => {
   expect(fileSystem.getFileUri('/app data/1.jpg')).toBe('file:///app%20data/1.jpg');
+});
+
+test('readFileSizes lists regular files only', async () => {
+  exists.mockResolvedValue(true);
+  readDir.mockResolvedValue([
+    { name: '1.jpg', size: 2048, isFile: () => true },
+    { name: 'nested', size: 64, isFile: () => false },
+  ]);
+
+  expect(await fileSystem.readFileSizes('/documents/photos')).toEqual(new Map([['1.jpg', 2048]]));
+});
+
+test('readFileSizes is empty for a missing directory', async () => {
+  exists.mockResolvedValue(false);
+  readDir.mockRejectedValue(new Error('Folder does not exist'));
+
+  expect(await fileSystem.readFileSizes('/documents/photos')).toEqual(new Map());
 });

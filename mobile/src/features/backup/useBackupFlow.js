@@ -46,7 +46,7 @@ export const useBackupFlow = () => {
     return isConfirmed;
   };
 
-  const runFlow = ({ firstStep, thunk, defaultErrorReason }) =>
+  const runFlow = ({ firstStep, thunk, defaultErrorReason }) => {
     singleFlight.runTask('flow', async () => {
       startStep(firstStep);
       try {
@@ -56,6 +56,7 @@ export const useBackupFlow = () => {
         setFlow({ step: 'idle', errorReason });
       }
     });
+  };
 
   const startSave = () =>
     runFlow({
