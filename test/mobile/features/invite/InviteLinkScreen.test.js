@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import QRCode from 'react-native-qrcode-svg';
+import QrCode from '../../../../mobile/src/features/invite/components/QrCode';
 import { agreeToRanking } from '../../support/accountActions';
 import { buildProfile, findRequests, launchSignedInApp } from '../../support/accountTestData';
 import { buildFixture } from '../../support/testData';
@@ -78,7 +78,7 @@ test('the QR code encodes the link', async () => {
   await pickGame();
 
   const url = await findLinkText();
-  expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(url);
+  expect(screen.UNSAFE_getByType(QrCode).props.text).toBe(url);
 });
 
 test('Share sends the nickname as typed, the game and the link', async () => {

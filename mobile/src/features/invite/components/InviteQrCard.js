@@ -1,12 +1,12 @@
 import { toKstDate } from '@buzzerlog/common/kstDate';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import LoadingState from '../../../components/LoadingState';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { radii, spacing } from '../../../theme/theme';
+import QrCode from './QrCode';
 
 const QR_CODE_SIZE = 184;
 
@@ -19,7 +19,7 @@ const InviteQrCard = ({ invite }) => {
       {invite ? (
         <>
           <View accessible role="img" aria-label={t('invite.qrCode')} style={styles.qrCode}>
-            <QRCode value={invite.url} size={QR_CODE_SIZE} quietZone={spacing.lg} />
+            <QrCode text={invite.url} size={QR_CODE_SIZE} />
           </View>
           <AppText variant="caption" align="center">
             {t('invite.onePersonMessage', {
