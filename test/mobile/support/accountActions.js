@@ -30,7 +30,8 @@ export const agreeToRanking = async (nickname) => {
 
 /** Sets the ranking switch of the open Settings screen. */
 export const setRankingSwitch = async (isOn) => {
-  const rankingSwitch = await screen.findByRole('switch', { name: 'Take part in the ranking' });
+  // By label, because Testing Library's role queries do not recognize Android's native switch.
+  const rankingSwitch = await screen.findByLabelText('Take part in the ranking');
   await act(async () => fireEvent(rankingSwitch, 'valueChange', isOn));
 };
 
