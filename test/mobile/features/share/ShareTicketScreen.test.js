@@ -2,6 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchTicket, openSharePreview, pressCaptureButton } from '../../support/ticketActions';
 import { pressControl } from '../../support/userActions';
 
+const SWITCH_LABEL = "Hide companions' names";
+
 const launchSharePreview = async (overrides) => {
   const { services } = await launchTicket(overrides);
   await openSharePreview();
@@ -45,7 +47,7 @@ test("hidden companions' names are in neither the preview nor the captured image
   // A photo that has not loaded keeps the captured image mounted.
   await launchSharePreview({ companionIds: ['Mina'], foodIds: ['pizza'], photoPath: 'court.jpg' });
 
-  await act(async () => fireEvent(screen.getByRole('switch'), 'valueChange', true));
+  await act(async () => fireEvent(screen.getByLabelText(SWITCH_LABEL), 'valueChange', true));
   await pressCaptureButton('Share image');
 
   const [detailCard, previewCard, capturedCard] = screen.getAllByTestId('ticket-card', {
@@ -60,7 +62,7 @@ test("hidden companions' names are in neither the preview nor the captured image
 test('a ticket without companions has no switch', async () => {
   await launchSharePreview();
 
-  expect(screen.queryByRole('switch')).not.toBeOnTheScreen();
+  expect(screen.queryByLabelText(SWITCH_LABEL)).not.toBeOnTheScreen();
 });
 
 test('a closed share sheet is not reported as an error', async () => {
