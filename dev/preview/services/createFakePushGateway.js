@@ -21,6 +21,7 @@ export const createFakePushGateway = (apiUrl, network) => {
     isOnline = value;
   });
 
+  // Offline mode drops only new connections, so an open socket's events are dropped here.
   const emitFixture = (fixture) => isOnline && listeners.onFixture(fixture);
 
   const stopScript = () => {
@@ -51,8 +52,17 @@ export const createFakePushGateway = (apiUrl, network) => {
     ...backendGateway,
     setListeners: (newListeners) => {
       listeners = newListeners;
-      // Offline mode drops new connections only, so an open socket's events are dropped here.
-      backendGateway.setListeners({ ...listeners, onFixture: emitFixture });
+      backendGateway.setListeners({
+        ...listeners,
+        onFixture: (fixture) => script === null && emitFixture(fixture),
+      });
+    },
+    stopLive: () => {
+      // A refresh in mid-game restores the backend's fixture, which ends the watch.
+      if (script) {
+        playScript(script);
+      }
+      return backendGateway.stopLive();
     },
     disconnect: () => {
       stopScript();

@@ -1,7 +1,8 @@
 import { emitPanelEvent, subscribeToPanelEvent } from '../panelEvents';
+import { fakeNotifications } from './fakeNotifications';
 
 export const fakeLockScreen = {
-  isAllowed: async () => true,
+  isAllowed: fakeNotifications.hasPermission,
   showScore: async (content) => {
     emitPanelEvent('scoreChanged', content);
     return true;

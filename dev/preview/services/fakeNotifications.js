@@ -4,6 +4,8 @@ let isGranted = true;
 
 subscribeToPanelEvent('notificationPermissionChanged', (value) => {
   isGranted = value;
+  // On a phone the user changes this in the system settings, and then returns to the app.
+  document.dispatchEvent(new Event('visibilitychange'));
 });
 
 export const fakeNotifications = {

@@ -1,5 +1,5 @@
 // The only module that imports notifee, so that a fork with the same API replaces it here.
-import notifee, { AndroidVisibility } from '@notifee/react-native';
+import notifee, { AndroidVisibility, AuthorizationStatus } from '@notifee/react-native';
 import { ticketColors } from '../theme/theme';
 
 export {
@@ -7,7 +7,6 @@ export {
   AndroidForegroundServiceType,
   AndroidImportance,
   AndroidNotificationSetting,
-  AuthorizationStatus,
   EventType,
   TriggerType,
 } from '@notifee/react-native';
@@ -20,6 +19,11 @@ export const ANDROID_NOTIFICATION_DEFAULTS = {
   // Without a press action, a tap does not open the app.
   pressAction: { id: 'default' },
 };
+
+export const isAuthorized = ({ authorizationStatus }) =>
+  authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+
+export const hasPermission = async () => isAuthorized(await notifee.getNotificationSettings());
 
 const eventListeners = [];
 

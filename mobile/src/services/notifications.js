@@ -2,15 +2,13 @@ import {
   addNotifeeListener,
   ANDROID_NOTIFICATION_DEFAULTS,
   AndroidImportance,
-  AuthorizationStatus,
   EventType,
+  hasPermission,
+  isAuthorized,
   notifee,
 } from './notifeeClient';
 
 const RESULT_CHANNEL = { id: 'results', importance: AndroidImportance.HIGH, sound: 'default' };
-
-const isAuthorized = ({ authorizationStatus }) =>
-  authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 
 const showResult = async ({ fixtureId, channelName, title, body }) => {
   await notifee.createChannel({ ...RESULT_CHANNEL, name: channelName });
@@ -53,7 +51,7 @@ export const createNotifications = () => {
   });
 
   return {
-    hasPermission: async () => isAuthorized(await notifee.getNotificationSettings()),
+    hasPermission,
 
     /** Shows the system prompt if the OS still allows one. Resolves to whether it is granted. */
     requestPermission: async () => isAuthorized(await notifee.requestPermission()),

@@ -76,9 +76,12 @@ const sendGatewayChanges =
       pushGateway.connect(sessionToken);
       dispatch(gatewayUserChanged(userId));
     }
+    // Read together with the watched game, so that the device is never deleted before its watch.
     const needsRegistration = selectNeedsRegistration(getState());
     await dispatch(updateWatch());
-    await dispatch(needsRegistration ? registerDevice() : unregisterDevice());
+    if (userId === selectSignedInUserId(getState())) {
+      await dispatch(needsRegistration ? registerDevice() : unregisterDevice());
+    }
   };
 
 /**

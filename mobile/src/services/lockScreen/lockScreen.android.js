@@ -8,6 +8,7 @@ import {
   AndroidForegroundServiceType,
   AndroidNotificationSetting,
   EventType,
+  hasPermission,
   notifee,
   TriggerType,
 } from '../notifeeClient';
@@ -121,7 +122,8 @@ export const createLockScreen = () => {
   };
 
   return {
-    isAllowed: async () => !(await notifee.isChannelBlocked(LIVE_CHANNEL_ID)),
+    isAllowed: async () =>
+      (await hasPermission()) && !(await notifee.isChannelBlocked(LIVE_CHANNEL_ID)),
     showScore: (content) => runTask(() => showScore(content)),
     hideScore: () => runTask(hideScore),
     scheduleStart: (content) => runTask(() => scheduleStart(content)),

@@ -157,3 +157,10 @@ test('a blocked channel is not allowed', async () => {
 
   expect(await service.isAllowed()).toBe(false);
 });
+
+test('isAllowed is false without notification permission', async () => {
+  const { service, nativeNotifee } = loadLockScreen();
+  nativeNotifee.getNotificationSettings.mockResolvedValue({ authorizationStatus: 0 });
+
+  expect(await service.isAllowed()).toBe(false);
+});
