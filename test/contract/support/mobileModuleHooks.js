@@ -2,9 +2,11 @@
 
 const MOBILE_SOURCE_URL = new URL('../../../mobile/src/', import.meta.url).href;
 
-export const resolve = async (specifier, context, nextResolve) => {
+const resolveSpecifier = async (specifier, context, nextResolve) => {
   const lacksExtension =
     context.parentURL?.startsWith(MOBILE_SOURCE_URL) && specifier.startsWith('.');
   const result = await nextResolve(lacksExtension ? `${specifier}.js` : specifier, context);
   return result.url.startsWith(MOBILE_SOURCE_URL) ? { ...result, format: 'module' } : result;
 };
+
+export { resolveSpecifier as resolve };
