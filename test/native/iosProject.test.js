@@ -101,6 +101,14 @@ for (const language of ['en', 'ko']) {
   });
 }
 
+// The App Store refuses a binary that links a camera API without this text, even if it is unused.
+test('Info.plist has a text for the camera permission that image-picker links', () => {
+  const pickerPath = '../node_modules/react-native-image-picker/ios/ImagePickerManager.mm';
+
+  assert.match(readText(pickerPath), /requestAccessForMediaType:AVMediaTypeVideo/);
+  assert.match(readInfoPlist().NSCameraUsageDescription, /^Take a photo/);
+});
+
 test('App Transport Security refuses cleartext internet hosts', () => {
   assert.equal(readInfoPlist().NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
 });
