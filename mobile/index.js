@@ -6,7 +6,7 @@ import App from './App';
 import { name as appName } from './app.json';
 import { createPushGateway } from './src/api/pushGateway';
 import { createRuntime } from './src/createRuntime';
-import { appearance } from './src/services/appearance';
+import { createAppearance } from './src/services/appearance';
 import { appState } from './src/services/appState';
 import { backgroundRefresh } from './src/services/backgroundRefresh';
 import { clock } from './src/services/clock';
@@ -30,7 +30,7 @@ import { zipArchive } from './src/services/zipArchive';
 
 const runtime = createRuntime({
   apiUrl: API_URL,
-  appearance,
+  appearance: createAppearance(),
   appState,
   backgroundRefresh,
   clock,

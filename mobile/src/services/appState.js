@@ -1,6 +1,8 @@
 import { AppState } from 'react-native';
 
 export const appState = {
+  isActive: () => AppState.currentState === 'active',
+
   /** Calls `listener(isActive)` when the app enters or leaves the foreground. */
   subscribe: (listener) => {
     const subscription = AppState.addEventListener('change', (state) =>

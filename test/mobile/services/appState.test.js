@@ -15,6 +15,15 @@ test.each([
   expect(listener).toHaveBeenCalledWith(expectedIsActive);
 });
 
+test.each([
+  ['active', true],
+  ['background', false],
+])('isActive in the %s state returns %s', (state, expectedIsActive) => {
+  AppState.currentState = state;
+
+  expect(appState.isActive()).toBe(expectedIsActive);
+});
+
 test('unsubscribing removes the native listener', () => {
   const remove = jest.fn();
   AppState.addEventListener.mockReturnValueOnce({ remove });
