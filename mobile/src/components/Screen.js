@@ -13,6 +13,9 @@ const Screen = ({ footer, children }) => {
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingBottom: isAboveTabBar ? 0 : insets.bottom,
+    // Android 16 ignores the portrait lock on an unfolded phone.
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
   };
 
   return (

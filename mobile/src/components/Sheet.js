@@ -22,8 +22,16 @@ const Sheet = ({ title, footer, onClose, children }) => {
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <Pressable accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: insets.bottom }]}
+        >
           <View style={styles.header}>
             <AppText role="heading" variant="heading" style={styles.title}>
               {title}
