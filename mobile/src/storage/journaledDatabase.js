@@ -10,12 +10,15 @@ const JOURNAL_KEY_PREFIX = 'journal:';
 const ENTRIES_PER_JOURNAL_KEY = 20;
 
 const buildJournal = (entries) =>
-  Object.fromEntries(
-    splitIntoBatches(entries, ENTRIES_PER_JOURNAL_KEY).map((batch, index) => [
-      `${JOURNAL_KEY_PREFIX}${index}`,
-      JSON.stringify(Object.fromEntries(batch)),
-    ]),
-  );
+  splitIntoBatches(entries, ENTRIES_PER_JOURNAL_KEY).map((batch, index) => [
+    `${JOURNAL_KEY_PREFIX}${index}`,
+    batch,
+  ]);
+
+// One line per key and text. Neither has a line break: keys are ids, and texts are compact JSON.
+const serializeBatch = (batch) => batch.flat().join('\n');
+
+const parseBatch = (text) => splitIntoBatches(text.split('\n'), 2);
 
 /**
  * Wraps the `database` service so that `setMany` stays atomic above MAX_KEYS_PER_CALL. Such a write
@@ -24,22 +27,24 @@ const buildJournal = (entries) =>
  */
 export const createJournaledDatabase = (database) => {
   const singleFlight = createSingleFlight();
-  const journalKeys = new Set();
+  // The committed batches that are not yet under their own keys, by journal key.
+  const pendingBatches = new Map();
 
   const applyJournal = () =>
     singleFlight.runTask('applyJournal', async () => {
-      for (const key of journalKeys) {
-        const textsByKey = await database.getMany([key]);
-        await database.setMany(JSON.parse(textsByKey[key]));
+      for (const [key, batch] of pendingBatches) {
+        await database.setMany(Object.fromEntries(batch));
         await database.removeMany([key]);
-        journalKeys.delete(key);
+        pendingBatches.delete(key);
       }
     });
 
   const writeThroughJournal = async (entries) => {
     const journal = buildJournal(entries);
-    await database.setMany(journal);
-    Object.keys(journal).forEach((key) => journalKeys.add(key));
+    await database.setMany(
+      Object.fromEntries(journal.map(([key, batch]) => [key, serializeBatch(batch)])),
+    );
+    journal.forEach(([key, batch]) => pendingBatches.set(key, batch));
     // The write is committed, so a failure from here on must not be reported as a rollback.
     await Promise.allSettled([applyJournal()]);
   };
@@ -47,11 +52,12 @@ export const createJournaledDatabase = (database) => {
   return {
     getAllKeys: async () => {
       const keys = await database.getAllKeys();
-      const storedJournalKeys = keys.filter((key) => key.startsWith(JOURNAL_KEY_PREFIX));
-      if (storedJournalKeys.length === 0) {
+      const journalKeys = keys.filter((key) => key.startsWith(JOURNAL_KEY_PREFIX));
+      if (journalKeys.length === 0) {
         return keys;
       }
-      storedJournalKeys.forEach((key) => journalKeys.add(key));
+      const textsByKey = await database.getMany(journalKeys);
+      journalKeys.forEach((key) => pendingBatches.set(key, parseBatch(textsByKey[key])));
       await applyJournal();
       return database.getAllKeys();
     },
