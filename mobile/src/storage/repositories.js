@@ -23,7 +23,9 @@ export const createAttendanceRepository = (jsonDatabase) => ({
       ...toEntries('food', foods),
     ]),
 
-  removeTag: (kind, tagId) => jsonDatabase.removeKeys([`${kind}:${tagId}`]),
+  /** `attendances` are the records that had the tag, now without it. */
+  removeTag: ({ kind, tagId, attendances }) =>
+    jsonDatabase.writeEntries(toEntries('attendance', attendances), [`${kind}:${tagId}`]),
 
   removeAttendance: (attendanceId) => jsonDatabase.removeKeys([`attendance:${attendanceId}`]),
 });

@@ -1,4 +1,5 @@
 import { queueWrite } from '../../store/queueWrite';
+import { getIsoDateTime } from '../../utils/getIsoDateTime';
 import { selectAttendance } from '../attendance/attendanceSlice';
 import { commitChanges } from '../attendance/attendanceThunks';
 
@@ -7,7 +8,7 @@ export const saveStickers = (attendanceId, stickers) =>
   queueWrite(async (dispatch, getState, { clock }) => {
     const attendance = selectAttendance(getState(), attendanceId);
     if (attendance) {
-      const updatedAt = new Date(clock.getNow()).toISOString();
+      const updatedAt = getIsoDateTime(clock);
       await dispatch(commitChanges({ attendances: [{ ...attendance, stickers, updatedAt }] }));
     }
   });

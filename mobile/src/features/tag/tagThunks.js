@@ -1,5 +1,6 @@
 import { normalizeText } from '@buzzerlog/common/text';
 import { queueWrite } from '../../store/queueWrite';
+import { getIsoDateTime } from '../../utils/getIsoDateTime';
 import { selectAttendances } from '../attendance/attendanceSelectors';
 import { tagDeleted } from '../attendance/attendanceSlice';
 import { commitChanges } from '../attendance/attendanceThunks';
@@ -15,7 +16,7 @@ export const renameTag = ({ kind, tagId, name }) =>
 export const replaceTag = ({ kind, tagId, replacementId }) =>
   queueWrite(async (dispatch, getState, { attendanceRepository, clock }) => {
     const idField = TAG_ID_FIELDS[kind];
-    const updatedAt = new Date(clock.getNow()).toISOString();
+    const updatedAt = getIsoDateTime(clock);
     const replaceId = (ids) =>
       [...new Set(ids.map((id) => (id === tagId ? replacementId : id)))].filter(
         (id) => id !== null,
@@ -28,8 +29,6 @@ export const replaceTag = ({ kind, tagId, replacementId }) =>
         updatedAt,
       }));
 
-    // Records first: an interruption then leaves an unused tag, never a dangling id.
-    await dispatch(commitChanges({ attendances }));
-    await attendanceRepository.removeTag(kind, tagId);
-    dispatch(tagDeleted({ kind, tagId }));
+    await attendanceRepository.removeTag({ kind, tagId, attendances });
+    dispatch(tagDeleted({ kind, tagId, attendances }));
   });
