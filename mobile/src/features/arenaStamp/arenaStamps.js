@@ -15,7 +15,7 @@ const buildStamp = ({ arenaId, arena, arenaKo }, visits) => ({
  * Returns `{ key, arena, arenaKo, visits }` for each visited arena in order of first visit, then for
  * each other home arena of `teams`. `attendances` are newest first, and `visits` oldest first.
  */
-export const collectArenaStamps = (attendances, teams) => {
+const collectArenaStamps = (attendances, teams) => {
   const visitsByArenaId = groupByKeys([...attendances].reverse(), ({ fixture }) => [
     fixture.arenaId,
   ]);

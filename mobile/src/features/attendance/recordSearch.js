@@ -24,19 +24,23 @@ const buildSearchText = (attendance, tagsByKind) => {
     .toLowerCase();
 };
 
-const selectSearchTexts = createSelector(
+const selectSearchEntries = createSelector(
   [selectAttendances, selectTagsByKind],
   (attendances, tagsByKind) =>
-    attendances.map((attendance) => buildSearchText(attendance, tagsByKind)),
+    attendances.map((attendance) => ({
+      attendance,
+      text: buildSearchText(attendance, tagsByKind),
+    })),
 );
 
 const selectMatchingAttendances = createSelector(
-  [selectAttendances, selectSearchTexts, (state, query) => query],
-  (attendances, searchTexts, query) => {
-    const words = toComparisonKey(query).split(/\s+/);
-    return attendances.filter((_, index) =>
-      words.every((word) => searchTexts[index].includes(word)),
-    );
+  [selectSearchEntries, (state, query) => query],
+  (searchEntries, query) => {
+    let matches = searchEntries;
+    for (const word of toComparisonKey(query).split(/\s+/)) {
+      matches = matches.filter(({ text }) => text.includes(word));
+    }
+    return matches.map(({ attendance }) => attendance);
   },
   // The default cache would keep a result for every query ever typed.
   { memoize: lruMemoize, argsMemoize: lruMemoize },

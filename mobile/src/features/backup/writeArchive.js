@@ -5,7 +5,7 @@ import {
   PHOTO_DIRECTORY_ENTRY,
   validateEntries,
 } from './format/archiveEntries';
-import { listPhotoPaths, validateManifest } from './format/manifest';
+import { listPhotoPaths, validateBuiltManifest } from './format/manifest';
 
 /**
  * Stages `manifest` and its photos in `directory`, and compresses them into `archivePath`. Each
@@ -15,7 +15,7 @@ export const writeArchive = async (
   { fileSystem, zipArchive },
   { manifest, photoSizes, directory, archivePath, onProgress },
 ) => {
-  validateManifest(manifest);
+  validateBuiltManifest(manifest);
   await fileSystem.makeDirectory(`${directory}/${PHOTO_DIRECTORY_ENTRY}`);
   await fileSystem.writeTextFile(`${directory}/${MANIFEST_ENTRY}`, JSON.stringify(manifest));
 

@@ -1,3 +1,4 @@
+import { isAttendance } from '../../attendance/attendanceShapes';
 import { MAX_PHOTO_BYTES } from './limits';
 import { FORMAT_NAME, FORMAT_VERSION } from './manifest';
 import { isPhotoFileName, isRestorableAttendance, isRestorableTag } from './recordRules';
@@ -26,7 +27,7 @@ export const buildManifest = ({ attendances, tagsByKind, photoSizes, createdAt }
       foodIds: stored.foodIds.filter((id) => foodsById.has(id)),
       photoPath: isPhotoRestorable(stored.photoPath) ? stored.photoPath : null,
     };
-    if (isRestorableAttendance(attendance)) {
+    if (isAttendance(attendance) && isRestorableAttendance(attendance)) {
       restorableAttendances.push(attendance);
       if (attendance.photoPath !== stored.photoPath) {
         omittedPhotoAttendanceIds.push(attendance.id);

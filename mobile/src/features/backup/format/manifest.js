@@ -44,8 +44,33 @@ const validateTagReferences = (attendances, idField, tags) => {
   );
 };
 
-/** Throws a BackupError unless `manifest` can be restored. */
-export const validateManifest = (manifest) => {
+const validateLengths = (manifest) => {
+  for (const field of COLLECTION_FIELDS) {
+    assertValid(Array.isArray(manifest[field]), `${field} must be an array`);
+    assertWithinLimit(`${field}.length`, manifest[field].length, MAX_COLLECTION_LENGTH);
+  }
+};
+
+const validateRelations = (manifest) => {
+  const { attendances, companions, foods } = manifest;
+  for (const field of COLLECTION_FIELDS) {
+    assertValid(hasUniqueValues(listIds(manifest[field])), `id must be unique in ${field}`);
+  }
+  const fixtureIds = attendances.map(({ fixtureId }) => fixtureId);
+  assertValid(hasUniqueValues(fixtureIds), 'fixtureId must be unique in attendances');
+  const photoPaths = listPhotoPaths(attendances);
+  assertValid(hasUniqueValues(photoPaths), 'photoPath must be unique in attendances');
+  validateTagReferences(attendances, 'companionIds', companions);
+  validateTagReferences(attendances, 'foodIds', foods);
+};
+
+/** Throws a BackupError unless `manifest`, whose records `buildManifest` checked, can be restored. */
+export const validateBuiltManifest = (manifest) => {
+  validateLengths(manifest);
+  validateRelations(manifest);
+};
+
+const validateManifest = (manifest) => {
   if (manifest?.format !== FORMAT_NAME) {
     throw new BackupError('foreign', `format must be "${FORMAT_NAME}"`);
   }
@@ -53,28 +78,17 @@ export const validateManifest = (manifest) => {
     const message = `version must be <= ${FORMAT_VERSION}, received ${manifest.version}`;
     throw new BackupError('newerVersion', message);
   }
-  for (const field of COLLECTION_FIELDS) {
-    assertValid(Array.isArray(manifest[field]), `${field} must be an array`);
-    assertWithinLimit(`${field}.length`, manifest[field].length, MAX_COLLECTION_LENGTH);
-  }
+  validateLengths(manifest);
   assertValid(isManifest(manifest), `manifest must have the shape of version ${FORMAT_VERSION}`);
 
-  const { attendances, companions, foods } = manifest;
-  const photoPaths = listPhotoPaths(attendances);
-  photoPaths.forEach(assertInsideArchive);
-  attendances.forEach((attendance, index) =>
+  listPhotoPaths(manifest.attendances).forEach(assertInsideArchive);
+  manifest.attendances.forEach((attendance, index) =>
     assertValid(isRestorableAttendance(attendance), `attendances[${index}] breaks a record rule`),
   );
-  for (const field of COLLECTION_FIELDS) {
-    assertValid(hasUniqueValues(listIds(manifest[field])), `id must be unique in ${field}`);
-  }
-  const fixtureIds = attendances.map(({ fixtureId }) => fixtureId);
-  assertValid(hasUniqueValues(fixtureIds), 'fixtureId must be unique in attendances');
-  assertValid(hasUniqueValues(photoPaths), 'photoPath must be unique in attendances');
-  validateTagReferences(attendances, 'companionIds', companions);
-  validateTagReferences(attendances, 'foodIds', foods);
+  validateRelations(manifest);
 };
 
+/** Throws a BackupError unless `text` is a manifest that can be restored. */
 export const parseManifest = (text) => {
   let manifest;
   try {

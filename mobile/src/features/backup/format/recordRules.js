@@ -9,7 +9,6 @@ import {
   SEAT_RULE,
 } from '@buzzerlog/common/text';
 import { hasShape, isDateTime, isNullOr, isString } from '../../../utils/shape';
-import { isAttendance } from '../../attendance/attendanceShapes';
 import { MAX_RECORD_LENGTH } from './limits';
 
 const ID_RULE = { minLength: 1, maxLength: 200 };
@@ -72,8 +71,8 @@ const hasConsistentFixture = ({ fixtureId, fixture, cheeredTeamId }) =>
   (fixture.status !== 'final' || hasWinner(fixture)) &&
   isTeamPlaying(fixture, cheeredTeamId);
 
+/** `attendance` must already satisfy `isAttendance`. */
 export const isRestorableAttendance = (attendance) =>
-  isAttendance(attendance) &&
   JSON.stringify(attendance).length <= MAX_RECORD_LENGTH &&
   hasValidFields(attendance) &&
   hasConsistentFixture(attendance);
