@@ -8,10 +8,13 @@ const getPhotoDirectory = (fileSystem) => `${fileSystem.documentDirectory}/photo
 export const getPhotoFilePath = (fileSystem, photoPath) =>
   photoPath === null ? null : `${getPhotoDirectory(fileSystem)}/${photoPath}`;
 
+const createPhotoPath = (sourcePath) =>
+  `${createUuid()}${sourcePath.match(EXTENSION_PATTERN)?.[0] ?? '.jpg'}`;
+
 export const createPhotoRepository = (fileSystem) => {
   /**
-   * Deletes photos that no record refers to; null paths are skipped. It never rejects, because the
-   * outcome of the record's write is already decided.
+   * Deletes photos that no record refers to; null paths are skipped. It never rejects: the next
+   * app open deletes any that remain.
    */
   const discardPhotos = (photoPaths) =>
     Promise.allSettled(
@@ -20,33 +23,31 @@ export const createPhotoRepository = (fileSystem) => {
         .map((photoPath) => fileSystem.deletePath(getPhotoFilePath(fileSystem, photoPath))),
     );
 
-  /** Copies all of `sourcePaths` into app storage, or none, and returns each `photoPath`. */
-  const copyPhotos = async (sourcePaths, onProgress) => {
-    const photoPaths = [];
-    await fileSystem.makeDirectory(getPhotoDirectory(fileSystem));
+  /**
+   * Copies `sourcePaths` into app storage, awaits `writeRecords(photoPaths)`, then deletes
+   * `replacedPhotoPaths`. If a copy or the write fails, it deletes the copies and rejects.
+   */
+  const replacePhotos = async ({ sourcePaths, replacedPhotoPaths, writeRecords, onProgress }) => {
+    if (sourcePaths.length > 0) {
+      await fileSystem.makeDirectory(getPhotoDirectory(fileSystem));
+    }
+    const photoPaths = sourcePaths.map(createPhotoPath);
     try {
-      for (const sourcePath of sourcePaths) {
-        const photoPath = `${createUuid()}${sourcePath.match(EXTENSION_PATTERN)?.[0] ?? '.jpg'}`;
-        // Listed before the copy, so that a partly written file is discarded too.
-        photoPaths.push(photoPath);
-        await fileSystem.copyFile(sourcePath, getPhotoFilePath(fileSystem, photoPath));
-        onProgress?.(photoPaths.length / sourcePaths.length);
+      for (const [index, sourcePath] of sourcePaths.entries()) {
+        await fileSystem.copyFile(sourcePath, getPhotoFilePath(fileSystem, photoPaths[index]));
+        onProgress?.((index + 1) / sourcePaths.length);
       }
+      await writeRecords(photoPaths);
     } catch (error) {
       await discardPhotos(photoPaths);
       throw error;
     }
-    return photoPaths;
+    await discardPhotos(replacedPhotoPaths);
   };
 
   return {
-    copyPhotos,
     discardPhotos,
-
-    copyPhoto: async (sourcePath) => {
-      const [photoPath] = await copyPhotos([sourcePath]);
-      return photoPath;
-    },
+    replacePhotos,
 
     /** Maps the `photoPath` of each file in app storage to its size in bytes. */
     readPhotoSizes: () => fileSystem.readFileSizes(getPhotoDirectory(fileSystem)),

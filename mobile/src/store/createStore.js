@@ -1,7 +1,9 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { startAttendanceListeners } from '../features/attendance/attendanceListeners';
 import { attendanceReducer } from '../features/attendance/attendanceSlice';
 import { startAuthListeners } from '../features/auth/authListeners';
 import { authReducer } from '../features/auth/authSlice';
+import { startBackupListeners } from '../features/backup/backupListeners';
 import { startFixtureListeners } from '../features/fixture/fixtureListeners';
 import { fixtureReducer } from '../features/fixture/fixtureSlice';
 import { startInviteListeners } from '../features/invite/inviteListeners';
@@ -60,6 +62,8 @@ export const createStore = (dependencies) => {
     startLiveScoreListeners(startListening);
     startNotificationListeners(startListening);
     startUsageListeners(startListening);
+    startAttendanceListeners(startListening);
+    startBackupListeners(startListening);
   };
 
   return { store, startListeners };

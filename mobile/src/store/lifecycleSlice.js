@@ -8,6 +8,7 @@ const lifecycleSlice = createSlice({
   initialState: {
     loadStatus: 'loading', // 'loading' | 'ready' | 'failed' | 'newerSchema'
     unreadableCount: 0,
+    isUnreadableWarningDismissed: false,
     isOnline: true,
     today: null,
   },
@@ -23,7 +24,7 @@ const lifecycleSlice = createSlice({
       state.loadStatus = isNewerSchema ? 'newerSchema' : 'failed';
     },
     unreadableWarningDismissed: (state) => {
-      state.unreadableCount = 0;
+      state.isUnreadableWarningDismissed = true;
     },
     connectionChanged: (state, { payload: isOnline }) => {
       state.isOnline = isOnline;
@@ -34,7 +35,10 @@ const lifecycleSlice = createSlice({
   },
   selectors: {
     selectLoadStatus: (state) => state.loadStatus,
-    selectUnreadableCount: (state) => state.unreadableCount,
+    selectHasUnreadableEntries: (state) => state.unreadableCount > 0,
+    /** The count to warn about, which is 0 once the warning is dismissed. */
+    selectUnreadableCount: (state) =>
+      state.isUnreadableWarningDismissed ? 0 : state.unreadableCount,
     selectIsOnline: (state) => state.isOnline,
     selectToday: (state) => state.today,
   },
@@ -49,8 +53,13 @@ export const {
   connectionChanged,
   dateChanged,
 } = lifecycleSlice.actions;
-export const { selectLoadStatus, selectUnreadableCount, selectIsOnline, selectToday } =
-  lifecycleSlice.selectors;
+export const {
+  selectLoadStatus,
+  selectHasUnreadableEntries,
+  selectUnreadableCount,
+  selectIsOnline,
+  selectToday,
+} = lifecycleSlice.selectors;
 
 /** Listener predicate for the moments at which the app synchronizes with the backend. */
 export const isOpenOrReconnect = (action, state, previousState) =>

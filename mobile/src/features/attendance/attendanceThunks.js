@@ -1,6 +1,8 @@
 import { normalizeText } from '@buzzerlog/common/text';
 import { getPhotoFilePath } from '../../storage/photoRepository';
+import { selectHasUnreadableEntries } from '../../store/lifecycleSlice';
 import { queueWrite } from '../../store/queueWrite';
+import { getIsoDateTime } from '../../utils/getIsoDateTime';
 import { selectFixturesById } from '../fixture/fixtureSelectors';
 import { selectMyTeamId } from '../settings/settingsSlice';
 import { buildAttendance, isSameGame } from './attendanceModel';
@@ -29,7 +31,7 @@ export const commitChanges =
 export const saveAttendance = (fixture, details) =>
   queueWrite(async (dispatch, getState, { clock, fileSystem, photoRepository }) => {
     const state = getState();
-    const savedAt = new Date(clock.getNow()).toISOString();
+    const savedAt = getIsoDateTime(clock);
     const previous =
       selectAttendancesByFixtureId(state).get(fixture.id) ??
       buildAttendance({
@@ -40,37 +42,32 @@ export const saveAttendance = (fixture, details) =>
     const companions = resolveTagNames(details.companionNames, Object.values(tagsByKind.companion));
     const foods = resolveTagNames(details.foodNames, Object.values(tagsByKind.food));
 
-    const isPhotoChanged =
-      details.photoFilePath !== getPhotoFilePath(fileSystem, previous.photoPath);
-    const copiedPhotoPath =
-      isPhotoChanged && details.photoFilePath !== null
-        ? await photoRepository.copyPhoto(details.photoFilePath)
-        : null;
-
     const attendance = {
       ...previous,
       cheeredTeamId: details.cheeredTeamId,
       companionIds: companions.ids,
       foodIds: foods.ids,
-      photoPath: isPhotoChanged ? copiedPhotoPath : previous.photoPath,
       seat: normalizeText(details.seat),
       memo: normalizeText(details.memo),
       updatedAt: savedAt,
     };
-    try {
-      await dispatch(
+    const writeRecord = (photoPath) =>
+      dispatch(
         commitChanges({
-          attendances: [attendance],
+          attendances: [{ ...attendance, photoPath }],
           companions: companions.createdTags,
           foods: foods.createdTags,
         }),
       );
-    } catch (error) {
-      await photoRepository.discardPhotos([copiedPhotoPath]);
-      throw error;
-    }
-    if (isPhotoChanged) {
-      await photoRepository.discardPhotos([previous.photoPath]);
+
+    if (details.photoFilePath === getPhotoFilePath(fileSystem, previous.photoPath)) {
+      await writeRecord(previous.photoPath);
+    } else {
+      await photoRepository.replacePhotos({
+        sourcePaths: details.photoFilePath === null ? [] : [details.photoFilePath],
+        replacedPhotoPaths: [previous.photoPath],
+        writeRecords: (photoPaths) => writeRecord(photoPaths[0] ?? null),
+      });
     }
     return attendance.id;
   });
@@ -79,7 +76,7 @@ export const saveAttendance = (fixture, details) =>
 export const logMyTeamFixtures = (fixtures) =>
   queueWrite(async (dispatch, getState, { clock }) => {
     const state = getState();
-    const createdAt = new Date(clock.getNow()).toISOString();
+    const createdAt = getIsoDateTime(clock);
     const attendances = fixtures
       .filter((fixture) => !selectAttendancesByFixtureId(state).has(fixture.id))
       .map((fixture) =>
@@ -102,14 +99,30 @@ export const deleteAttendance = (attendanceId) =>
 export const deleteFixtureAttendance = (fixtureId) => (dispatch, getState) =>
   dispatch(deleteAttendance(selectAttendancesByFixtureId(getState()).get(fixtureId)?.id));
 
-/** Copies new and corrected results from the cache into the records. `updatedAt` is unchanged. */
-export const updateFixtureSnapshots = () =>
+/** Deletes the photos that no record refers to, which a killed process or failed deletion leaves. */
+export const deleteOrphanedPhotos = () =>
+  queueWrite(async (dispatch, getState, { photoRepository }) => {
+    // An unreadable entry can be a record with a photo.
+    if (selectHasUnreadableEntries(getState())) {
+      return;
+    }
+    const storedPaths = [...(await photoRepository.readPhotoSizes()).keys()];
+    const usedPaths = new Set(selectAttendances(getState()).map(({ photoPath }) => photoPath));
+    await photoRepository.discardPhotos(storedPaths.filter((path) => !usedPaths.has(path)));
+  });
+
+/**
+ * Copies new and corrected results from the cache into the records. `updatedAt` is unchanged.
+ * `isCurrent(fixture)` must exclude an outdated cache, which can be older than a restored record.
+ */
+export const updateFixtureSnapshots = (isCurrent) =>
   queueWrite(async (dispatch, getState) => {
     const fixturesById = selectFixturesById(getState());
     const isOutdated = ({ fixture: snapshot }) => {
       const fixture = fixturesById.get(snapshot.id);
       return (
         fixture !== undefined &&
+        isCurrent(fixture) &&
         isSameGame(fixture, snapshot) &&
         JSON.stringify(fixture) !== JSON.stringify(snapshot)
       );

@@ -9,21 +9,8 @@ import { buildManifest } from './format/buildManifest';
 import { assertWithinLimit, MAX_ARCHIVE_BYTES } from './format/limits';
 import { planRestore, summarizePlan } from './planRestore';
 import { readArchive } from './readArchive';
+import { runInTemporaryDirectory } from './temporaryDirectory';
 import { writeArchive } from './writeArchive';
-
-/** Runs `task` with the one temporary directory, so a backup and a restore must not overlap. */
-const runInTemporaryDirectory = async (fileSystem, task) => {
-  const directory = `${fileSystem.cacheDirectory}/backup`;
-  try {
-    // Files remain if the app was killed during the previous run.
-    await fileSystem.deletePath(directory);
-    await fileSystem.makeDirectory(directory);
-    return await task(directory);
-  } finally {
-    // A failed clean-up must not replace the outcome of `task`.
-    await Promise.allSettled([fileSystem.deletePath(directory)]);
-  }
-};
 
 const readDeviceData =
   () =>
@@ -75,24 +62,23 @@ const applyBackup = ({ manifest, directory, onProgress }) =>
     const photoChanges = changes.filter(({ backupPhotoPath }) => backupPhotoPath !== null);
     const otherChanges = changes.filter(({ backupPhotoPath }) => backupPhotoPath === null);
 
-    const photoPaths = await photoRepository.copyPhotos(
-      photoChanges.map((change) => `${directory}/${getPhotoEntryPath(change.backupPhotoPath)}`),
+    await photoRepository.replacePhotos({
+      sourcePaths: photoChanges.map(
+        ({ backupPhotoPath }) => `${directory}/${getPhotoEntryPath(backupPhotoPath)}`,
+      ),
+      replacedPhotoPaths: updates.map(({ replacedPhotoPath }) => replacedPhotoPath),
+      writeRecords: (photoPaths) => {
+        const attendances = [
+          ...photoChanges.map(({ attendance }, index) => ({
+            ...attendance,
+            photoPath: photoPaths[index],
+          })),
+          ...otherChanges.map(({ attendance }) => attendance),
+        ];
+        return dispatch(commitChanges({ attendances, companions, foods }));
+      },
       onProgress,
-    );
-    const attendances = [
-      ...photoChanges.map(({ attendance }, index) => ({
-        ...attendance,
-        photoPath: photoPaths[index],
-      })),
-      ...otherChanges.map(({ attendance }) => attendance),
-    ];
-    try {
-      await dispatch(commitChanges({ attendances, companions, foods }));
-    } catch (error) {
-      await photoRepository.discardPhotos(photoPaths);
-      throw error;
-    }
-    await photoRepository.discardPhotos(updates.map(({ replacedPhotoPath }) => replacedPhotoPath));
+    });
     dispatch(backupRestored());
     return { status: 'restored', summary: summarizePlan(manifest, plan) };
   });

@@ -26,6 +26,7 @@ export const startRankingListeners = (startListening) => {
 
   startListening({
     actionCreator: backupRestored,
-    effect: (action, { dispatch }) => dispatch(resolveTotalsConflict()),
+    // After a failed write, Friends still offers to replace the totals.
+    effect: (action, { dispatch }) => Promise.allSettled([dispatch(resolveTotalsConflict())]),
   });
 };

@@ -1,4 +1,5 @@
 import { strFromU8, unzipSync } from 'fflate';
+import { appOpened } from '../../../../mobile/src/store/lifecycleSlice';
 import { readStoredCollection } from '../../support/createDevice';
 import { startRuntime } from '../../support/startRuntime';
 import { buildAttendanceHistory } from '../../support/testData';
@@ -145,6 +146,20 @@ describe('restoreBackup', () => {
 
     expect(readStoredCollection(device, 'attendance')).toEqual([]);
     expect(listFilePaths(device)).toEqual([]);
+  });
+
+  test('keeps the extracted photos when the user returns to an open preview', async () => {
+    const device = await startDevice();
+    device.store.dispatch(appOpened());
+    const requestConfirmation = async () => {
+      device.store.dispatch(appOpened());
+      return true;
+    };
+    const bytes = await exportBackup(await startDeviceWithPhoto());
+
+    const { status } = await runRestore(device, bytes, { requestConfirmation });
+
+    expect(status).toBe('restored');
   });
 
   test('reads only the manifest into memory', async () => {
