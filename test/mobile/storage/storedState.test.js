@@ -40,19 +40,30 @@ test('Retry after a failed read shows the records', async () => {
   expect(await screen.findByText('100.0%')).toBeVisible();
 });
 
-test.each([
+describe.each([
   ['truncated JSON', '{"id":"broken","fixt'],
   ['a missing fixture', '{"id":"broken"}'],
   ['a null value', 'null'],
-])('a record with %s is reported and left in place while the others load', async (_, text) => {
-  const device = await createDeviceWithRecord();
-  device.services.database.textsByKey.set('attendance:broken', text);
+])('a record with %s', (title, text) => {
+  let device;
 
-  await renderApp(device);
+  beforeEach(async () => {
+    device = await createDeviceWithRecord();
+    device.services.database.textsByKey.set('attendance:broken', text);
+    await renderApp(device);
+  });
 
-  expect(screen.getByText(/^1 saved item couldn't be read/)).toBeVisible();
-  expect(screen.getByText('100.0%')).toBeVisible();
-  expect(device.services.database.textsByKey.get('attendance:broken')).toBe(text);
+  test('is reported', () => {
+    expect(screen.getByText(/^1 saved item couldn't be read/)).toBeVisible();
+  });
+
+  test('is left in place', () => {
+    expect(device.services.database.textsByKey.get('attendance:broken')).toBe(text);
+  });
+
+  test('does not prevent the others from loading', () => {
+    expect(screen.getByText('100.0%')).toBeVisible();
+  });
 });
 
 test('an unreadable cached season is fetched again without a warning', async () => {

@@ -1,6 +1,6 @@
 import { buildAttendanceHistory } from '../../support/testData';
 import { runRestore, snapshotDevice, startDevice } from './support/backupDevice';
-import { buildBackup, buildRecord, buildZip } from './support/backupTestData';
+import { buildBackup, buildRecord, buildZip, STICKER } from './support/backupTestData';
 
 const VALID_BACKUP = buildBackup({
   attendances: [buildRecord({ photoPath: 'a.jpg' })],
@@ -8,7 +8,6 @@ const VALID_BACKUP = buildBackup({
 });
 const MANIFEST_ENTRY = { path: 'manifest.json', size: 100 };
 const { fixture: FIXTURE } = buildRecord();
-const STICKER = { id: '0', stickerKey: 'trophy', x: 0.5, y: 0.5, scale: 1, rotation: 0, z: 0 };
 
 const buildList = (length, buildItem) => Array.from({ length }, (_, index) => buildItem(index));
 

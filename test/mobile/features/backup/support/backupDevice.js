@@ -2,7 +2,7 @@ import { restoreBackup, saveBackup } from '../../../../../mobile/src/features/ba
 import { createDevice, readStoredCollection } from '../../../support/createDevice';
 import { startRuntime } from '../../../support/startRuntime';
 
-export const PHOTO_DIRECTORY = '/documents/photos';
+const PHOTO_DIRECTORY = '/documents/photos';
 
 /**
  * Returns a started device with its `store`. It takes the options of `createDevice`, stored

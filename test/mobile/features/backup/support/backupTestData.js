@@ -3,6 +3,15 @@ import { buildFixture, buildStoredAttendance } from '../../../support/testData';
 
 export const OLDER_EDIT = '2027-01-02T00:00:00.000Z';
 export const NEWER_EDIT = '2027-01-03T00:00:00.000Z';
+export const STICKER = {
+  id: '0',
+  stickerKey: 'trophy',
+  x: 0.5,
+  y: 0.5,
+  scale: 1,
+  rotation: 0,
+  z: 0,
+};
 
 /** A record of the default fixture. */
 export const buildRecord = (overrides) => buildStoredAttendance(buildFixture(), overrides);
