@@ -30,7 +30,8 @@ export const useLifecycleEvents = () => {
       }
     };
 
-    handleAppStateChange(true);
+    // iOS also renders the app when it launches it for a background task.
+    handleAppStateChange(appState.isActive());
     const unsubscribe = appState.subscribe(handleAppStateChange);
     return () => {
       unsubscribe();

@@ -28,7 +28,7 @@ const createFakeFileServices = () => {
 export const createFakeServices = ({ apiUrl, language, now }) => ({
   apiUrl,
   appearance: { setColorScheme: jest.fn() },
-  appState: createFakeEventSource(),
+  appState: { ...createFakeEventSource(), isActive: () => true },
   backgroundRefresh: createFakeBackgroundRefresh(),
   clock: createFakeClock(now),
   database: createFakeDatabase(),
