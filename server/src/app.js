@@ -4,7 +4,8 @@ import { connectDatabase } from './database/connectDatabase.js';
 import { registerAppLinkRoutes } from './features/appLink/appLinkRoutes.js';
 import { registerAuthRoutes } from './features/auth/authRoutes.js';
 import { createMailer } from './features/auth/createMailer.js';
-import { createUserAuthorizationHook } from './features/auth/userAuthorization.js';
+import { createTokenAuthenticator } from './features/auth/createTokenAuthenticator.js';
+import { createUserHooks } from './features/auth/userAuthorization.js';
 import { pollFeedIfDue } from './features/feed/pollFeedIfDue.js';
 import { createFixtureCache } from './features/fixture/fixtureCache.js';
 import { registerFixtureRoutes } from './features/fixture/fixtureRoutes.js';
@@ -76,12 +77,14 @@ export const buildApp = (config, { logStream } = {}) => {
   });
 
   const database = connectDatabase(config.databaseUrl, { logger: app.log });
+  const authenticateToken = createTokenAuthenticator(database);
   const services = {
     config,
     database,
     fixtureCache: createFixtureCache(database),
     mailer: createMailer(config),
-    requireUser: createUserAuthorizationHook(database),
+    authenticateToken,
+    ...createUserHooks(authenticateToken),
   };
   app.addHook('onClose', () => database.close());
 

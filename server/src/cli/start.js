@@ -3,6 +3,7 @@ import { startServer } from '../startServer.js';
 import { runCommand } from './runCommand.js';
 
 const LISTEN_SYSTEM_CALLS = ['listen', 'getaddrinfo'];
+const SHUTDOWN_TIMEOUT_MS = 15_000;
 
 // The listeners stay registered: npm forwards a signal that the process group also receives.
 const waitForShutdownSignal = () =>
@@ -10,6 +11,12 @@ const waitForShutdownSignal = () =>
     process.on('SIGTERM', resolve);
     process.on('SIGINT', resolve);
   });
+
+// A connection to a stalled database or feed would keep the process running.
+const abortShutdown = () => {
+  console.error(`shutdown did not finish in ${SHUTDOWN_TIMEOUT_MS} ms`);
+  process.exit(1);
+};
 
 await runCommand(async () => {
   const shutdownSignal = waitForShutdownSignal();
@@ -19,5 +26,6 @@ await runCommand(async () => {
       : error;
   });
   await shutdownSignal;
+  setTimeout(abortShutdown, SHUTDOWN_TIMEOUT_MS).unref();
   await server.close();
 });

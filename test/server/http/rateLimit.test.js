@@ -37,11 +37,15 @@ test('with TRUST_PROXY, each forwarded address has its own limit', async (contex
   assert.equal(await getInviteOutcome(server, SECOND_CLIENT), '404 INVITE_NOT_FOUND');
 });
 
-test('a limited address still gets fixtures and signed-in requests', async (context) => {
+test('a limited address still gets fixtures', async (context) => {
+  const server = await startServerAtLimit(context);
+  assert.equal((await sendRequest(server, 'GET /fixtures?season=2026-27')).outcome, '200');
+});
+
+test('a signed-in user is not counted by address where the token is optional', async (context) => {
   const server = await startServerAtLimit(context);
   const user = await createUser(database);
-  assert.equal((await sendRequest(server, 'GET /seasons')).outcome, '200');
-  assert.equal((await sendRequest(server, 'GET /ranking', { user })).outcome, '200');
+  assert.equal(await getInviteOutcome(server, { user }), '404 INVITE_NOT_FOUND');
 });
 
 test('a signed-in user has a limit', async (context) => {

@@ -4,29 +4,24 @@ import { hashToken } from '../../http/bearerToken.js';
 const TOKEN_BYTE_COUNT = 32;
 const IDLE_TIMEOUT = "interval '180 days'";
 
-// A named statement is planned once for each connection.
-const SELECT_SESSION_STATEMENT = {
-  name: 'selectSession',
+// A named statement is parsed once for each connection.
+const SELECT_SESSIONS_STATEMENT = {
+  name: 'selectSessions',
   text: `
     SELECT user_id AS "userId", last_used_at < now() - interval '1 day' AS "needsRenewal"
-    FROM sessions
-    WHERE token_hash = $1 AND last_used_at > now() - ${IDLE_TIMEOUT}`,
+    FROM unnest($1::bytea[]) WITH ORDINALITY AS tokens (hash, ordinal)
+    LEFT JOIN sessions ON token_hash = hash AND last_used_at > now() - ${IDLE_TIMEOUT}
+    ORDER BY ordinal`,
 };
 
-/** Returns the id of the user whom `token` signs in, or null. Renews the session once a day. */
-export const authenticateToken = async (database, token) => {
-  if (typeof token !== 'string' || token === '') {
-    return null;
-  }
-  const tokenHash = hashToken(token);
-  const { rows } = await database.query(SELECT_SESSION_STATEMENT, [tokenHash]);
-  if (rows[0]?.needsRenewal) {
-    await database.query('UPDATE sessions SET last_used_at = now() WHERE token_hash = $1', [
-      tokenHash,
-    ]);
-  }
-  return rows[0]?.userId ?? null;
-};
+/** Returns `{ userId, needsRenewal }` for each of `tokens`. Both are null for an invalid token. */
+export const selectSessions = async (database, tokens) =>
+  (await database.query(SELECT_SESSIONS_STATEMENT, [tokens.map(hashToken)])).rows;
+
+export const renewSession = (database, token) =>
+  database.query('UPDATE sessions SET last_used_at = now() WHERE token_hash = $1', [
+    hashToken(token),
+  ]);
 
 /** Revokes the user's session, and returns the token of a new one. */
 export const replaceSession = async (transaction, userId) => {

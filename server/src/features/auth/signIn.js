@@ -21,7 +21,7 @@ const MAX_FAILURES_PER_DAY = 10;
 const generateCode = () => String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
 
 // A hash without a key could be reversed by trying all one million codes.
-const hashCode = (secret, email, code) =>
+export const hashCode = (secret, email, code) =>
   createHmac('sha256', secret).update(`${email}:${code}`).digest();
 
 const assertCanSendCode = async (transaction, email) => {

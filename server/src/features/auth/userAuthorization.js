@@ -1,11 +1,21 @@
 import { ApiError } from '../../http/ApiError.js';
 import { getBearerToken } from '../../http/bearerToken.js';
-import { authenticateToken } from './sessionQueries.js';
 
-/** Returns an `onRequest` hook that sets `request.userId` or refuses the request. */
-export const createUserAuthorizationHook = (database) => async (request) => {
-  request.userId = await authenticateToken(database, getBearerToken(request));
-  if (request.userId === null) {
-    throw new ApiError('UNAUTHORIZED', 'a valid bearer token is required');
-  }
+/**
+ * Returns two `onRequest` hooks that set `request.userId`. Without a valid token, `identifyUser`
+ * sets it to null and `requireUser` refuses the request.
+ */
+export const createUserHooks = (authenticateToken) => {
+  const identifyUser = async (request) => {
+    request.userId = await authenticateToken(getBearerToken(request));
+  };
+
+  const requireUser = async (request) => {
+    await identifyUser(request);
+    if (request.userId === null) {
+      throw new ApiError('UNAUTHORIZED', 'a valid bearer token is required');
+    }
+  };
+
+  return { identifyUser, requireUser };
 };

@@ -1,6 +1,4 @@
-import { getBearerToken } from '../../http/bearerToken.js';
 import { buildObjectSchema, FIXTURE_ID_SCHEMA } from '../../http/schemas.js';
-import { authenticateToken } from '../auth/sessionQueries.js';
 import { acceptInvite, buildInviteUrl, createInvite, readInvite } from './invites.js';
 
 const INVITE_SCHEMA = {
@@ -10,7 +8,9 @@ const INVITE_SCHEMA = {
   },
 };
 
-export const registerInviteRoutes = async (app, { config, database, requireUser }) => {
+export const registerInviteRoutes = async (app, services) => {
+  const { config, database, identifyUser, requireUser } = services;
+
   app.post(
     '/invites',
     { onRequest: requireUser, schema: INVITE_SCHEMA },
@@ -24,10 +24,9 @@ export const registerInviteRoutes = async (app, { config, database, requireUser 
     },
   );
 
-  app.get('/invites/:token', async (request) => {
-    const userId = await authenticateToken(database, getBearerToken(request));
-    return readInvite(database, { token: request.params.token, userId });
-  });
+  app.get('/invites/:token', { onRequest: identifyUser }, async ({ params, userId }) =>
+    readInvite(database, { token: params.token, userId }),
+  );
 
   app.post('/invites/:token/accept', { onRequest: requireUser }, async (request, reply) => {
     await acceptInvite(database, { token: request.params.token, userId: request.userId });

@@ -3,7 +3,6 @@ import { Server } from 'socket.io';
 import { createChannelListener } from '../../database/createChannelListener.js';
 import { hashToken } from '../../http/bearerToken.js';
 import { schedulePeriodicTask } from '../../schedulePeriodicTask.js';
-import { authenticateToken } from '../auth/sessionQueries.js';
 import { createEventQueue } from './createEventQueue.js';
 import { LIVE_EVENT_CHANNEL } from './liveEvents.js';
 import { handleEvent, joinIdentityRooms } from './socketRooms.js';
@@ -13,8 +12,23 @@ const LISTENER_CHECK_INTERVAL_MS = 1000;
 // A client sends only its handshake.
 const MAX_CLIENT_MESSAGE_BYTES = 1024;
 
+// The HTTP server waits for upgraded connections, and closeAllConnections skips them. A phone
+// without signal never answers the close frame, so its connection is destroyed.
+const closeTransportsOnShutdown = (app, io) => {
+  const connections = new Set();
+  app.server.on('upgrade', (request, connection) => {
+    connections.add(connection);
+    connection.once('close', () => connections.delete(connection));
+  });
+  app.addHook('preClose', async () => {
+    // A client reconnects after its transport closes, but not after `socket.disconnect()`.
+    io.engine.close();
+    connections.forEach((connection) => connection.destroy());
+  });
+};
+
 /** Serves socket.io on the port of `app`, and relays the events that any process publishes. */
-export const attachSocketServer = (app, { config, database }) => {
+export const attachSocketServer = (app, { authenticateToken, config, database }) => {
   const io = new Server(app.server, {
     transports: ['websocket'],
     serveClient: false,
@@ -36,7 +50,7 @@ export const attachSocketServer = (app, { config, database }) => {
   namespace.use(async (socket, next) => {
     const { token } = socket.handshake.auth;
     try {
-      const userId = await authenticateToken(database, token);
+      const userId = await authenticateToken(token);
       if (userId === null) {
         next(new Error('UNAUTHORIZED'));
         return;
@@ -71,10 +85,7 @@ export const attachSocketServer = (app, { config, database }) => {
   });
 
   app.addHook('onReady', listener.maintainConnection);
-  // A client reconnects after its transport closes, but not after `socket.disconnect()`.
-  app.addHook('preClose', async () => {
-    io.engine.close();
-  });
+  closeTransportsOnShutdown(app, io);
   app.addHook('onClose', listener.close);
   schedulePeriodicTask(app, {
     name: 'listener check',
