@@ -9,7 +9,7 @@ import {
 import { KBL_TEST_OPTIONS } from '../server/support/kblRecords.js';
 import { registerTestServer } from '../server/support/registerTestServer.js';
 import { sendRequest } from '../server/support/sendRequest.js';
-import { startDatabaseProxy } from '../server/support/startDatabaseProxy.js';
+import { startTcpProxy } from '../server/support/startTcpProxy.js';
 import { startFeedCluster } from '../server/support/startFeedCluster.js';
 import { putFixtures, startTestServer } from '../server/support/testServer.js';
 import { createUser } from '../server/support/testUsers.js';
@@ -110,8 +110,8 @@ test('a token that is revoked while connected is reported as refused', async (co
 });
 
 test('an UNAVAILABLE handshake is retried and not reported as refused', async (context) => {
-  const proxy = await startDatabaseProxy(context, databaseUrl);
-  const backend = await startTestServer(context, proxy.databaseUrl);
+  const proxy = await startTcpProxy(context, databaseUrl);
+  const backend = await startTestServer(context, proxy.url);
   proxy.setMode('reset');
   const { waitForEvents } = openGateway(context, backend, (await createUser(database)).token);
   await waitUntil(() => backend.logLines.some((line) => line.includes('socket handshake failed')));

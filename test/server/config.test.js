@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { loadConfig, loadDatabaseUrl } from '../../server/src/config.js';
-import { buildRequiredVariables } from './support/testServer.js';
+import { buildRequiredVariables } from './support/serverEnvironment.js';
 
 const DATABASE_URL = 'postgres://user:password@localhost/buzzerlog';
 const ENVIRONMENT = { DATABASE_URL, ...buildRequiredVariables('smtps://mail.buzzerlog.test') };

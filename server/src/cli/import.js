@@ -23,7 +23,7 @@ await runCommand(async () => {
   }
   const database = connectDatabase(loadDatabaseUrl(process.env));
   try {
-    const { summary } = await importFixtureFiles(database, paths, {
+    const summary = await importFixtureFiles(database, paths, {
       force: values.force,
       postponeMissing: values['postpone-missing'],
     });

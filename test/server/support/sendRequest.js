@@ -2,7 +2,7 @@
  * Sends `route`, such as `GET /ranking`, with the token of `user`. Returns `{ status, body, outcome }`,
  * where `outcome` is the status followed by the error code, if any: `204` or `410 INVITE_USED`.
  */
-export const sendRequest = async (server, route, { user, body, headers } = {}) => {
+export const sendRequest = async (server, route, { user, body, headers, signal } = {}) => {
   const [method, path] = route.split(' ');
   const response = await fetch(server.url + path, {
     method,
@@ -12,6 +12,7 @@ export const sendRequest = async (server, route, { user, body, headers } = {}) =
       ...headers,
     },
     body: JSON.stringify(body),
+    signal,
   });
   const { status } = response;
   const responseBody = status === 204 ? null : await response.json();

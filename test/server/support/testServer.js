@@ -1,16 +1,7 @@
 import { startMailServer } from '../../../dev/startMailServer.js';
 import { loadConfig } from '../../../server/src/config.js';
 import { startServer } from '../../../server/src/startServer.js';
-
-export const ADMIN_TOKEN = 'test-admin-token-0123456789abcdef';
-
-/** The required variables other than DATABASE_URL. `smtpUrl` is that of a test's own server. */
-export const buildRequiredVariables = (smtpUrl) => ({
-  PUBLIC_URL: 'https://buzzerlog.test',
-  SMTP_URL: smtpUrl,
-  MAIL_FROM: 'BuzzerLog <no-reply@buzzerlog.test>',
-  AUTH_CODE_SECRET: 'test-code-secret-0123456789abcdef',
-});
+import { ADMIN_TOKEN, buildServerEnvironment } from './serverEnvironment.js';
 
 export const putFixtures = (url, rows, { token = ADMIN_TOKEN, body = JSON.stringify(rows) } = {}) =>
   fetch(`${url}/admin/fixtures`, {
@@ -32,10 +23,7 @@ export const prepareServerEnvironment = async (context, databaseUrl, overrides) 
   const mailServer = await startMailServer();
   context.after(mailServer.close);
   const environment = {
-    ...buildRequiredVariables(mailServer.url),
-    DATABASE_URL: databaseUrl,
-    PORT: '0',
-    ADMIN_TOKEN,
+    ...buildServerEnvironment({ databaseUrl, smtpUrl: mailServer.url }),
     ...overrides,
   };
   return { environment, mailServer };

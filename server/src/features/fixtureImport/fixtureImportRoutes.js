@@ -13,7 +13,7 @@ export const registerFixtureImportRoutes = async (app, { config, database, fixtu
 
   app.put('/admin/fixtures', { bodyLimit: ADMIN_BODY_LIMIT_BYTES }, async (request) => {
     try {
-      const { summary } = await importFixtureRows(database, request.body, {
+      const summary = await importFixtureRows(database, request.body, {
         sourceName: 'request body',
       });
       await fixtureCache.refreshSeasonList();

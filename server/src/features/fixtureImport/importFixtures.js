@@ -34,13 +34,13 @@ const importSources = (database, sources, { coerceTypes, now = Date.now(), ...op
       .filter((change) => needsWrite(change) || change.fixture.status === 'live')
       .map(toPublicChange);
     await publishFixtureChanges(transaction, publicChanges, now);
-    return { summary, changes: publicChanges };
+    return summary;
   });
 };
 
 /**
- * Imports an array of league rows or `Fixture` rows in one transaction. Values are not coerced.
- * Invalid input rejects with an ImportError, and nothing is written.
+ * Imports an array of league rows or `Fixture` rows in one transaction, and returns the summary.
+ * Values are not coerced. Invalid input rejects with an ImportError, and nothing is written.
  *
  * Options:
  * - `force`: apply rows that move a game backwards.
@@ -48,9 +48,6 @@ const importSources = (database, sources, { coerceTypes, now = Date.now(), ...op
  * - `allowIncomplete`: with `postponeMissing`, accept an incomplete season and postpone none of it.
  * - `sourceName`: the name of the input in error messages.
  * - `now`: the timestamp that becomes `reportedAt` of live games.
- *
- * Resolves to `{ summary, changes }`. `changes` has `{ fixture, previousStatus }` for each fixture
- * that was created (`previousStatus` is null), updated, or reported as live.
  */
 export const importFixtureRows = async (
   database,

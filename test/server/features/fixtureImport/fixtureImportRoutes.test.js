@@ -4,15 +4,12 @@ import { request as createRequest } from 'node:http';
 import { json as readJson } from 'node:stream/consumers';
 import { beforeEach, test } from 'node:test';
 import fc from 'fast-check';
+import { PROPERTY_SEED } from '../../../common/support/assertProperty.js';
 import { buildFixture } from '../../../fakeServer/buildFixture.js';
 import { buildLeagueRow, LIVE_FIELDS } from '../../support/buildLeagueRow.js';
+import { ADMIN_TOKEN } from '../../support/serverEnvironment.js';
 import { createTestDatabase, deleteFixtures } from '../../support/testDatabase.js';
-import {
-  ADMIN_TOKEN,
-  putFixtures,
-  readRefusal,
-  startTestServer,
-} from '../../support/testServer.js';
+import { putFixtures, readRefusal, startTestServer } from '../../support/testServer.js';
 
 const { database, databaseUrl } = await createTestDatabase();
 beforeEach(() => deleteFixtures(database));
@@ -107,5 +104,5 @@ test('any value in any field is either imported or refused with 400', async (con
     await deleteFixtures(database);
     assert.match(String((await putFixtures(url, [row])).status), /^(200|400)$/);
   });
-  await fc.assert(property, { seed: 20261231, numRuns: 300 });
+  await fc.assert(property, { seed: PROPERTY_SEED, numRuns: 300 });
 });

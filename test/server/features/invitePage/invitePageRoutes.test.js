@@ -3,7 +3,7 @@ import { beforeEach, test } from 'node:test';
 import { buildFixture } from '../../../fakeServer/buildFixture.js';
 import { registerTestServer } from '../../support/registerTestServer.js';
 import { sendRequest } from '../../support/sendRequest.js';
-import { startDatabaseProxy } from '../../support/startDatabaseProxy.js';
+import { startTcpProxy } from '../../support/startTcpProxy.js';
 import { advanceDatabaseTime } from '../../support/testDatabase.js';
 import { putFixtures, startTestServer } from '../../support/testServer.js';
 import { createInviteToken, createRankedUser } from '../../support/testUsers.js';
@@ -114,9 +114,9 @@ test('an expired link has a message', async () => {
 });
 
 test('a database outage has a message', async (context) => {
-  const proxy = await startDatabaseProxy(context, databaseUrl);
+  const proxy = await startTcpProxy(context, databaseUrl);
   proxy.setMode('reset');
-  const { url } = await startTestServer(context, proxy.databaseUrl);
+  const { url } = await startTestServer(context, proxy.url);
   assert.deepEqual(await fetchRefusal(url), [
     503,
     'Couldn&#39;t open the invite.',

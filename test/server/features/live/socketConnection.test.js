@@ -4,7 +4,7 @@ import { buildGameStates } from '../../support/buildGameStates.js';
 import { registerTestServer } from '../../support/registerTestServer.js';
 import { sendRequest } from '../../support/sendRequest.js';
 import { connectSocket, watchFixture } from '../../support/socketClient.js';
-import { startDatabaseProxy } from '../../support/startDatabaseProxy.js';
+import { startTcpProxy } from '../../support/startTcpProxy.js';
 import { putFixtures, startTestServer } from '../../support/testServer.js';
 import { createUser, signInUser } from '../../support/testUsers.js';
 import { waitUntil } from '../../support/waitUntil.js';
@@ -21,8 +21,8 @@ const waitForDisconnectReason = async (client) => {
 
 /** Connects a watcher to a second backend, whose database connection can be interrupted. */
 const connectThroughProxy = async (context) => {
-  const proxy = await startDatabaseProxy(context, databaseUrl);
-  const secondServer = await startTestServer(context, proxy.databaseUrl);
+  const proxy = await startTcpProxy(context, databaseUrl);
+  const secondServer = await startTestServer(context, proxy.url);
   const user = await signInUser(server, EMAIL);
   await watchFixture(server, user, GAME.id);
   return { proxy, secondServer, user, client: await connectSocket(context, secondServer, user) };

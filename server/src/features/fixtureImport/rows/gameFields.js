@@ -18,6 +18,12 @@ export const readSeason = (row, field, date) => {
   return season;
 };
 
+export const validateTipoffDate = (row, field, { date, tipoff }) => {
+  if (!tipoff.startsWith(date)) {
+    throw row.createError(field, `on the row's date, ${date}, in KST`);
+  }
+};
+
 export const readTeamIds = (row, [homeField, awayField], readTeamId) => {
   const homeTeamId = readTeamId(row, homeField);
   const awayTeamId = readTeamId(row, awayField);

@@ -1,6 +1,6 @@
 import { resolveArena } from '../../arena/arenas.js';
 import { TEAMS } from '../../team/teams.js';
-import { readScores, readSeason, readTeamIds } from './gameFields.js';
+import { readScores, readSeason, readTeamIds, validateTipoffDate } from './gameFields.js';
 
 const TEAM_IDS = TEAMS.map(({ id }) => id);
 const STATUSES = ['scheduled', 'live', 'final', 'postponed'];
@@ -12,14 +12,6 @@ const GAME_CLOCK_PATTERN = /^([01]?\d):([0-5]\d)(?::00)?$/;
 const readTeamId = (row, field) => row.readEnum(field, TEAM_IDS);
 
 const readOptionalText = (row, field) => (row.hasValue(field) ? row.readText(field) : undefined);
-
-const readTipoff = (row, date) => {
-  const tipoff = row.readDateTime('tipoff', date);
-  if (!tipoff.startsWith(date)) {
-    throw row.createError('tipoff', `on the row's date, ${date}, in KST`);
-  }
-  return tipoff;
-};
 
 const readGameClock = (row) => {
   const [, minutes, seconds] = row.readMatch(
@@ -45,7 +37,8 @@ const readEndedAt = (row, date, tipoff) => {
 /** Parses a row in the API's `Fixture` shape. */
 export const parseFixtureRow = (row) => {
   const date = row.readDate('date');
-  const tipoff = readTipoff(row, date);
+  const tipoff = row.readDateTime('tipoff', date);
+  validateTipoffDate(row, 'tipoff', { date, tipoff });
   const status = row.readEnum('status', STATUSES);
   return {
     id: row.readText('id'),

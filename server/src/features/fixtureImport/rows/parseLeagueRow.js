@@ -1,6 +1,6 @@
 import { addDays } from '@buzzerlog/common/kstDate';
 import { resolveArena } from '../../arena/arenas.js';
-import { readScores, readSeason, readTeamIds } from './gameFields.js';
+import { readScores, readSeason, readTeamIds, validateTipoffDate } from './gameFields.js';
 
 const FIRST_DIVISION_GRADE = 1;
 const REGULATION_QUARTER_COUNT = 4;
@@ -100,6 +100,7 @@ export const parseLeagueRow = (row) => {
   }
   const date = row.readDate('gameDate');
   const tipoff = readTimeOnDate(row, 'gameStart', date);
+  validateTipoffDate(row, 'gameStart', { date, tipoff });
   const { homeTeamId, awayTeamId } = readTeamIds(row, ['tcodeH', 'tcodeA'], readTeamId);
   const status = readStatus(row);
   return {

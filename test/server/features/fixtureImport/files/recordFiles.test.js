@@ -102,7 +102,7 @@ test('an invalid row in the last file writes nothing from the first', async (con
 });
 
 test('hidden files and lock files in a directory are ignored', async (context) => {
-  const { summary } = await importFiles(context, {
+  const summary = await importFiles(context, {
     'games.csv': formatCsv(FIXTURES),
     '._games.csv': CP949_BYTES,
     '~$games.csv': CP949_BYTES,

@@ -70,6 +70,7 @@ const INVALID_CASES = [
   [LEAGUE_ROW, 'tcodeA', '70'],
   [LEAGUE_ROW, 'gameDate', '20270230'],
   [LEAGUE_ROW, 'gameStart', '2500'],
+  [LEAGUE_ROW, 'gameStart', '2027-01-01 19:00'],
   [LEAGUE_ROW, 'scoreH', null],
   [LEAGUE_ROW, 'scoreA', 100],
   [LEAGUE_ROW, 'isEnded', 2],

@@ -65,7 +65,7 @@ test('a scheduled row with the gmkey of a final is skipped', async () => {
 
 test('a final that the input renumbers releases its gmkey to a new game', async () => {
   await importRows([buildLeagueRow()]);
-  const { summary } = await importRows([
+  const summary = await importRows([
     buildLeagueRow({ gmkey: 'N2' }),
     buildScheduledRow('20270220'),
   ]);

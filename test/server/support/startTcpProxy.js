@@ -5,11 +5,12 @@ import { pipeline } from 'node:stream';
 const DEFAULT_POSTGRES_PORT = 5432;
 
 /**
- * Starts a loopback TCP proxy to the test database. `setMode` takes `forward`, `reset` (drop every
+ * Starts a loopback TCP proxy to a test server. `setMode` takes `forward`, `reset` (drop every
  * connection) or `stall` (keep connections open and forward nothing).
+ * `forwardNewConnections` ends a fault but leaves stalled connections stalled.
  */
-export const startDatabaseProxy = async (context, databaseUrl) => {
-  const { hostname, port } = new URL(databaseUrl);
+export const startTcpProxy = async (context, targetUrl) => {
+  const { hostname, port } = new URL(targetUrl);
   const sockets = new Set();
   let mode = 'forward';
 
@@ -38,7 +39,7 @@ export const startDatabaseProxy = async (context, databaseUrl) => {
     server.close();
   });
 
-  const proxyUrl = new URL(databaseUrl);
+  const proxyUrl = new URL(targetUrl);
   proxyUrl.host = `127.0.0.1:${server.address().port}`;
-  return { databaseUrl: proxyUrl.href, setMode, forwardNewConnections };
+  return { url: proxyUrl.href, setMode, forwardNewConnections };
 };

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { selectSeasons } from '../../../server/src/features/fixture/fixtureQueries.js';
 import { buildFixture } from '../../fakeServer/buildFixture.js';
-import { startDatabaseProxy } from '../support/startDatabaseProxy.js';
+import { startTcpProxy } from '../support/startTcpProxy.js';
 import { createTestDatabase, deleteFixtures } from '../support/testDatabase.js';
 import { fetchJson, putFixtures, readRefusal, startTestServer } from '../support/testServer.js';
 
@@ -11,8 +11,8 @@ beforeEach(() => deleteFixtures(database));
 
 /** Starts a server that has an open connection and one fixture, and then applies `faultMode`. */
 const startServerWithFault = async (context, faultMode) => {
-  const proxy = await startDatabaseProxy(context, databaseUrl);
-  const server = await startTestServer(context, proxy.databaseUrl);
+  const proxy = await startTcpProxy(context, databaseUrl);
+  const server = await startTestServer(context, proxy.url);
   await putFixtures(server.url, [buildFixture()]);
   proxy.setMode(faultMode);
   return { ...server, proxy };
