@@ -3,14 +3,15 @@ import pg from 'pg';
 const CONNECTION_TIMEOUT_MS = 5000;
 const DUPLICATE_DATABASE_CODE = '42P04';
 
-const executeStatement = async (serverUrl, statement) => {
+/** Runs `statement` on its own connection, without the statement timeout of the backend's pool. */
+export const executeStatement = async (databaseUrl, statement, values) => {
   const client = new pg.Client({
-    connectionString: serverUrl,
+    connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   await client.connect();
   try {
-    await client.query(statement);
+    await client.query(statement, values);
   } finally {
     await client.end();
   }
