@@ -3,6 +3,8 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import {
+  findInFile,
+  findXcodeSettings,
   findXmlElements,
   listBuildPhaseFiles,
   listFiles,
@@ -100,6 +102,12 @@ for (const language of ['en', 'ko']) {
     );
   });
 }
+
+test('the pods have the lowest deployment target of the Xcode project', () => {
+  const podTarget = findInFile('ios/Podfile', /^deployment_target = '(.+)'$/m);
+
+  assert.equal(Number(podTarget), Math.min(...findXcodeSettings('IPHONEOS_DEPLOYMENT_TARGET')));
+});
 
 // The App Store refuses a binary that links a camera API without this text, even if it is unused.
 test('Info.plist has a text for the camera permission that image-picker links', () => {
