@@ -1,10 +1,11 @@
-import { refreshSucceeded } from '../fixture/fixtureSlice';
+import { isAnyOf } from '@reduxjs/toolkit';
+import { refreshFailed, refreshSucceeded } from '../fixture/fixtureSlice';
 import { notifyResults } from './notificationThunks';
 
 export const startNotificationListeners = (startListening) => {
-  // A refresh finds the results that the socket missed.
+  // A refresh finds the results that the socket missed, even if it fails for another season.
   startListening({
-    actionCreator: refreshSucceeded,
+    matcher: isAnyOf(refreshSucceeded, refreshFailed),
     effect: (action, { dispatch }) => dispatch(notifyResults()),
   });
 };
