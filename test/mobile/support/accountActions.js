@@ -1,4 +1,5 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { setSwitch } from './settingsActions';
 import { enterText, openTab, pressButton } from './userActions';
 
 export const openSignIn = async () => {
@@ -29,11 +30,7 @@ export const agreeToRanking = async (nickname) => {
 };
 
 /** Sets the ranking switch of the open Settings screen. */
-export const setRankingSwitch = async (isOn) => {
-  // By label, because Testing Library's role queries do not recognize Android's native switch.
-  const rankingSwitch = await screen.findByLabelText('Take part in the ranking');
-  await act(async () => fireEvent(rankingSwitch, 'valueChange', isOn));
-};
+export const setRankingSwitch = (isOn) => setSwitch('Take part in the ranking', isOn);
 
 export const confirmSignOut = async () => {
   await pressButton('Sign out');

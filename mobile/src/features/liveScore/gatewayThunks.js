@@ -1,23 +1,9 @@
 import { v4 as createUuid } from 'uuid';
-import { selectAccount, selectSignedInUserId, updateAccount } from '../auth/authSlice';
+import { selectSignedInUserId, updateAccount } from '../auth/authSlice';
 import { readSessionToken } from '../auth/sessionThunks';
-import { selectIsResultPushOn } from '../notification/notificationSlice';
-import { selectIsLiveOn, selectWatchedFixture } from './liveScoreSelectors';
-import {
-  gatewayUpdated,
-  gatewayUserChanged,
-  selectCanHoldSocket,
-  selectGatewayState,
-} from './liveScoreSlice';
-
-const selectPushToken = (state) => selectAccount(state)?.pushToken ?? null;
-
-export const selectNeedsRegistration = (state) =>
-  selectIsLiveOn(state) || selectIsResultPushOn(state);
-
-// `pushToken` stays stored until the backend confirms its deletion, also across restarts.
-export const selectNeedsGateway = (state) =>
-  selectCanHoldSocket(state) && (selectNeedsRegistration(state) || selectPushToken(state) !== null);
+import { selectNeedsGateway, selectNeedsRegistration, selectPushToken } from './gatewaySelectors';
+import { selectWatchedFixture } from './liveScoreSelectors';
+import { gatewayUpdated, gatewayUserChanged, selectGatewayState } from './liveScoreSlice';
 
 /** Calls `sendRequest` unless the backend has confirmed that `field` is `value`. */
 const sendIfChanged = (field, value, sendRequest) => async (dispatch, getState) => {

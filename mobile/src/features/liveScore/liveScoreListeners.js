@@ -1,7 +1,8 @@
 import { hasChanged } from '../../store/hasChanged';
 import { appOpened } from '../../store/lifecycleSlice';
+import { matchAny } from '../../store/matchAny';
 import { selectLanguage } from '../settings/settingsSlice';
-import { selectNeedsGateway, selectNeedsRegistration } from './gatewayThunks';
+import { selectNeedsGateway, selectNeedsRegistration } from './gatewaySelectors';
 import { selectFollowedFixtures, selectIsLiveOn } from './liveScoreSelectors';
 import { resumeLockScreenScore, updateLiveScore } from './liveScoreThunks';
 
@@ -15,7 +16,7 @@ const UPDATE_PREDICATES = [
 
 export const startLiveScoreListeners = (startListening) => {
   startListening({
-    predicate: (...change) => UPDATE_PREDICATES.some((predicate) => predicate(...change)),
+    predicate: matchAny(UPDATE_PREDICATES),
     effect: (action, { dispatch }) => dispatch(updateLiveScore()),
   });
 

@@ -1,5 +1,6 @@
 import { hasChanged } from '../../store/hasChanged';
 import { isOpenOrReconnect } from '../../store/lifecycleSlice';
+import { matchAny } from '../../store/matchAny';
 import { selectAttendancesById } from '../attendance/attendanceSlice';
 import { backupRestored } from '../backup/backupActions';
 import { selectDesiredProfile, selectIsProfilePending } from './profileSelectors';
@@ -19,8 +20,7 @@ const REFRESH_PREDICATES = [
 
 export const startRankingListeners = (startListening) => {
   startListening({
-    predicate: (action, state, previousState) =>
-      REFRESH_PREDICATES.some((predicate) => predicate(action, state, previousState)),
+    predicate: matchAny(REFRESH_PREDICATES),
     effect: (action, { dispatch }) => dispatch(refreshRanking()),
   });
 

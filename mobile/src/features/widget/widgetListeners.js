@@ -1,5 +1,6 @@
 import { hasChanged } from '../../store/hasChanged';
 import { appOpened, selectToday } from '../../store/lifecycleSlice';
+import { matchAny } from '../../store/matchAny';
 import { selectMyTeamFixtures } from '../fixture/fixtureSelectors';
 import { selectLanguage } from '../settings/settingsSlice';
 import { updateWidget } from './widgetThunks';
@@ -12,7 +13,8 @@ const UPDATE_PREDICATES = [
 ];
 
 export const startWidgetListeners = (startListening) => {
-  for (const predicate of UPDATE_PREDICATES) {
-    startListening({ predicate, effect: (action, { dispatch }) => dispatch(updateWidget()) });
-  }
+  startListening({
+    predicate: matchAny(UPDATE_PREDICATES),
+    effect: (action, { dispatch }) => dispatch(updateWidget()),
+  });
 };

@@ -30,22 +30,19 @@ const buildCurrentTimeline = (state, { apiUrl, clock, i18n }) => {
   });
 };
 
-/** Writes the widget's timeline if it changed. Resolves to whether the widget is up to date. */
-export const updateWidget = () =>
+const writeChangedTimeline = () =>
   queueWrite(async (dispatch, getState, dependencies) => {
     const timeline = buildCurrentTimeline(getState(), dependencies);
     const timelineJson = JSON.stringify(timeline);
-    if (timelineJson === selectWrittenTimelineJson(getState())) {
-      return true;
-    }
-    try {
+    if (timelineJson !== selectWrittenTimelineJson(getState())) {
       await dependencies.widget.writeTimeline(timeline);
-    } catch {
-      return false;
+      dispatch(timelineWritten(timelineJson));
     }
-    dispatch(timelineWritten(timelineJson));
-    return true;
   });
+
+/** Writes the widget's timeline if it changed. It never rejects: the next call repeats the write. */
+export const updateWidget = () => (dispatch) =>
+  Promise.allSettled([dispatch(writeChangedTimeline())]);
 
 /** Resolves to false if the request fails; the next widget update asks again. */
 const fetchHasEnded = async (api, fixture) => {

@@ -149,13 +149,20 @@ describe('ending', () => {
     expect(readLockScreen(device)).toBe(null);
   });
 
-  test('a game without a score 30 minutes after tip-off is hidden and still watched', async () => {
+  test('a game without a score 30 minutes after tip-off is hidden', async () => {
     const device = await launchGameDay({ fixtures: [buildScheduledGame()], time: '19:29' });
     expect(readLockScreen(device)).toBe('Jung Kwan Jang vs Samsung, Tip-off');
 
     await advanceClock(device, '19:30');
 
     expect(readLockScreen(device)).toBe(null);
+  });
+
+  test('a game without a score 30 minutes after tip-off is still watched', async () => {
+    const device = await launchGameDay({ fixtures: [buildScheduledGame()], time: '19:29' });
+
+    await advanceClock(device, '19:30');
+
     expect(device.services.pushGateway.fixtureId).toBe('20270108-jkj-samsung');
   });
 });
