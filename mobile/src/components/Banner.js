@@ -5,6 +5,7 @@ import { useThemedStyles } from '../theme/ThemeContext';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconButton from './IconButton';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
   error: { icon: 'alert-circle-outline', color: 'error' },
@@ -15,6 +16,7 @@ const TONES = {
 const Banner = ({ message, tone = 'error', onDismiss, children }) => {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
+  useAnnouncement(tone === 'error' && message);
   return (
     <View style={[styles.banner, tone === 'error' && styles.error]}>
       <Icon name={TONES[tone].icon} color={TONES[tone].color} />

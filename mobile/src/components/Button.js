@@ -18,7 +18,7 @@ const Button = ({
 }) => {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
-  const color = CONTENT_COLORS[variant];
+  const color = isDisabled ? 'textSecondary' : CONTENT_COLORS[variant];
 
   return (
     <Touchable
@@ -51,13 +51,14 @@ const createStyles = (colors) =>
       justifyContent: 'center',
       gap: spacing.sm,
       paddingHorizontal: spacing.md,
+      paddingVertical: spacing.xs,
       borderRadius: radii.button,
       borderWidth: 1,
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
     primary: { borderColor: colors.accent, backgroundColor: colors.accent },
-    disabled: { opacity: 0.4 },
+    disabled: { borderColor: colors.border, backgroundColor: colors.inset },
     label: { flexShrink: 1 },
   });
 

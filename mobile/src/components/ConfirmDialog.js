@@ -1,15 +1,24 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { radii, spacing } from '../theme/theme';
 import { useThemedStyles } from '../theme/ThemeContext';
 import AppText from './AppText';
 import Button from './Button';
+import { useAnnouncement } from './useAnnouncement';
 
 /** Confirms a destructive action. It is open while it is mounted. */
 const ConfirmDialog = ({ title, message, confirmLabel, cancelLabel, onConfirm, onCancel }) => {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
+  useAnnouncement(title);
+
+  // The dialog does not move for the keyboard, which would cover its buttons.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
   return (
     <Portal>
       <Dialog visible onDismiss={onCancel} style={styles.dialog}>

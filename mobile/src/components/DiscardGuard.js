@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import ConfirmDialog from './ConfirmDialog';
 
 /** Asks before its screen is left, by any route, while `hasChanges` is true. */
@@ -10,10 +9,7 @@ const DiscardGuard = ({ hasChanges }) => {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
 
-  usePreventRemove(hasChanges, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
 
   const handleDiscard = () => {
     setBlockedAction(null);

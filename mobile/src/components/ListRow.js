@@ -6,7 +6,7 @@ import IconTile from './IconTile';
 import Touchable from './Touchable';
 
 /** A row of a ListGroup. With `onPress` it is a button; `children` are a trailing control. */
-const ListRow = ({ icon, label, description, value, isDestructive = false, onPress, children }) => {
+const ListRow = ({ icon, label, description, isDestructive = false, onPress, children }) => {
   const Container = onPress ? Touchable : View;
   return (
     <Container onPress={onPress} style={styles.row}>
@@ -27,11 +27,6 @@ const ListRow = ({ icon, label, description, value, isDestructive = false, onPre
           </AppText>
         )}
       </View>
-      {value && (
-        <AppText color="textSecondary" numberOfLines={1} style={styles.value}>
-          {value}
-        </AppText>
-      )}
       {children}
       {onPress && <Icon name="chevron-right" color="textSecondary" />}
     </Container>
@@ -48,7 +43,6 @@ const styles = StyleSheet.create({
   },
   destructiveIcon: { width: 32, height: 32, alignItems: 'center', justifyContent: 'center' },
   texts: { flex: 1 },
-  value: { maxWidth: '40%' },
 });
 
 export default ListRow;

@@ -8,6 +8,7 @@ const LoadingState = () => {
   const { colors } = useTheme();
   return (
     <ActivityIndicator
+      accessible
       aria-label={t('common.loading')}
       size="large"
       color={colors.accentText}

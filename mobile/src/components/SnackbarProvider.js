@@ -1,11 +1,13 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { radii, spacing } from '../theme/theme';
+import { radii, sizes, spacing } from '../theme/theme';
 import { SnackbarContext } from './SnackbarContext';
+import { useAnnouncement } from './useAnnouncement';
 
 const SnackbarProvider = ({ children }) => {
   const [snackbar, setSnackbar] = useState(null);
+  useAnnouncement(snackbar?.message);
 
   // The key remounts the Snackbar, so that a replacing message gets its full duration.
   const showSnackbar = useCallback(
@@ -21,7 +23,7 @@ const SnackbarProvider = ({ children }) => {
         <Snackbar
           key={snackbar.key}
           visible
-          action={snackbar.action}
+          action={snackbar.action && { ...snackbar.action, contentStyle: styles.action }}
           duration={snackbar.action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
           onDismiss={() => setSnackbar(null)}
           wrapperStyle={styles.wrapper}
@@ -36,8 +38,9 @@ const SnackbarProvider = ({ children }) => {
 
 const styles = StyleSheet.create({
   // Clears the tab bar and a screen's footer button.
-  wrapper: { bottom: 128, paddingHorizontal: spacing.sm },
+  wrapper: { bottom: 136, paddingHorizontal: spacing.sm },
   snackbar: { borderRadius: radii.button },
+  action: { minHeight: sizes.touchTarget },
 });
 
 export default SnackbarProvider;

@@ -1,24 +1,32 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../theme/theme';
+import { useCloseScreen } from '../navigation/useCloseScreen';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../theme/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
 /** The header of a screen above the tabs. `children` are its trailing actions. */
-const StackHeader = ({ title, children }) => {
+const StackHeader = ({ title, subtitle, children }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   return (
     <View style={styles.header}>
-      <IconButton
-        icon="chevron-left"
-        label={t('common.back')}
-        onPress={() => navigation.goBack()}
-      />
-      <AppText role="heading" variant="title" numberOfLines={1} style={styles.title}>
-        {title}
-      </AppText>
+      <IconButton icon="chevron-left" label={t('common.back')} onPress={closeScreen} />
+      <View style={styles.titles}>
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
+          {title}
+        </AppText>
+        {subtitle && (
+          <AppText variant="captionBold" color="accentText">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
       {children}
     </View>
   );
@@ -31,7 +39,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
   },
-  title: { flex: 1 },
+  titles: { flex: 1, paddingVertical: spacing.sm },
 });
 
 export default StackHeader;

@@ -1,8 +1,10 @@
 import { measureText } from '@buzzerlog/common/text';
+import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { fonts, radii, sizes, spacing } from '../theme/theme';
 import { useTheme, useThemedStyles } from '../theme/ThemeContext';
 import AppText from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 /**
  * `lengthLimit` shows a counter and does not restrict typing: on iOS, `maxLength` blocks the last
@@ -11,17 +13,21 @@ import AppText from './AppText';
 const TextField = ({ label, value, errorMessage, lengthLimit, trailingAction, ...inputProps }) => {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
+  const [isFocused, setIsFocused] = useState(false);
   const length = measureText(value);
   const hasCounter = lengthLimit !== undefined && length > 0;
+  useAnnouncement(errorMessage);
 
   return (
     <View style={styles.field}>
-      <View style={[styles.box, errorMessage && styles.invalid]}>
+      <View style={[styles.box, isFocused && styles.focused, errorMessage && styles.invalid]}>
         <TextInput
           aria-label={label}
           value={value}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accentText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           style={[styles.input, inputProps.multiline && styles.multiline]}
           {...inputProps}
         />
@@ -57,6 +63,7 @@ const createStyles = (colors) =>
       borderColor: colors.border,
       backgroundColor: colors.inset,
     },
+    focused: { borderColor: colors.accentText },
     invalid: { borderColor: colors.error },
     input: {
       flex: 1,

@@ -42,7 +42,7 @@ const UnderlineTabs = ({ tabs, value, onChange }) => {
 const createStyles = (colors) =>
   StyleSheet.create({
     bar: { borderBottomWidth: 1, borderBottomColor: colors.border },
-    tabs: { flexGrow: 1, paddingHorizontal: spacing.gutter },
+    tabs: { flexGrow: 1, paddingHorizontal: spacing.sm },
     tab: {
       flexGrow: 1,
       minHeight: sizes.touchTarget,

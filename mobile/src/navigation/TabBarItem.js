@@ -3,7 +3,7 @@ import { Animated, StyleSheet } from 'react-native';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
-import { spacing } from '../theme/theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../theme/theme';
 import { useThemedStyles } from '../theme/ThemeContext';
 
 const TabBarItem = ({ icon, label, isFocused, onPress }) => {
@@ -32,7 +32,7 @@ const TabBarItem = ({ icon, label, isFocused, onPress }) => {
         <Icon name={icon} size={22} color={color} />
       </Animated.View>
       <Animated.View style={[styles.indicator, { opacity: focusProgress }]} />
-      <AppText variant="label" color={color}>
+      <AppText variant="label" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {label}
       </AppText>
     </Touchable>

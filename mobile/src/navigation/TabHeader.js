@@ -7,7 +7,7 @@ import Badge from '../components/Badge';
 import IconButton from '../components/IconButton';
 import Wordmark from '../components/Wordmark';
 import { selectIsOffline } from '../features/fixture/fixtureSelectors';
-import { spacing } from '../theme/theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../theme/theme';
 
 /** The header of a tab; the wordmark without a `title`. `children` are its own actions. */
 const TabHeader = ({ title, children }) => {
@@ -19,7 +19,7 @@ const TabHeader = ({ title, children }) => {
     <View style={styles.header}>
       <View style={styles.titleRow}>
         {title ? (
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {title}
           </AppText>
         ) : (

@@ -63,6 +63,9 @@ export const radii = { button: 12, card: 16, hero: 20, pill: 999 };
 
 export const sizes = { touchTarget: 44, control: 50 };
 
+// The font scale limit of text whose container cannot grow, such as a header or a score line.
+export const MAX_COMPACT_FONT_SCALE = 1.1;
+
 // Outfit has no Hangul, so it is only for numbers and Latin display text.
 export const fonts = {
   regular: 'Pretendard-Regular',

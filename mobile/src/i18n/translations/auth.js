@@ -44,7 +44,7 @@ export const ko = {
   signIn: '로그인',
   signedIn: '내 계정',
   signInBenefit: '친구들과 직관 승률을 겨뤄 보세요',
-  emailTitle: '이메일로 로그인해요',
+  emailTitle: '이메일을 입력해 주세요',
   emailMessage: '비밀번호 없이 인증 코드로 로그인해요. 처음이라면 계정이 바로 만들어져요.',
   email: '이메일 주소',
   emailInvalid: 'name@example.com 형식으로 입력해 주세요.',
@@ -57,7 +57,7 @@ export const ko = {
   verify: '코드 확인',
   resend: '코드 다시 받기',
   resendIn: '{{seconds}}초 후 다시 받기',
-  changeEmail: '다른 주소 쓰기',
+  changeEmail: '다른 주소로 받기',
   signOut: {
     label: '로그아웃',
     title: '로그아웃할까요?',

@@ -79,11 +79,11 @@ export const ko = {
   privacyNote:
     '버저로그는 백업 파일을 어디에도 올리지 않고, 로그인 정보도 담지 않아요. 비밀번호가 없는 파일이니 나만 보는 곳에 보관해 주세요.',
   saveIntro: {
-    title: '소중한 티켓을 지켜요',
+    title: '소중한 티켓을 백업해 두세요',
     message: '티켓은 이 휴대폰에만 있어요. 파일 하나로 저장해 두면 새 휴대폰으로 옮길 수 있어요.',
   },
   restoreIntro: {
-    title: '휴대폰을 바꾸셨나요?',
+    title: '새 휴대폰인가요?',
     message: '이전 휴대폰의 설정에서 백업 파일을 저장한 뒤, 여기에서 그 파일을 골라 주세요.',
   },
   contents: { title: '이 휴대폰의 기록', tickets: '티켓', photos: '사진', stickers: '스티커' },
@@ -91,7 +91,7 @@ export const ko = {
     saving: '백업 파일을 만들고 있어요',
     reading: '백업 파일을 확인하고 있어요',
     restoring: '티켓을 복원하고 있어요',
-    keepOpen: '끝날 때까지 앱을 켜 두세요.',
+    keepOpen: '끝날 때까지 앱을 닫지 말아 주세요.',
     stillRunning: '끝난 뒤에 나갈 수 있어요.',
   },
   preview: {
@@ -102,7 +102,7 @@ export const ko = {
     updatedCount: '업데이트할 티켓',
     keptCount: '그대로 두는 티켓',
     photoCount: '사진',
-    tagCount: '새 메이트·먹거리',
+    tagCount: '새 직관 메이트·먹거리',
     confirm: '복원하기',
   },
   saved: {
@@ -120,7 +120,8 @@ export const ko = {
     message: '이 백업에서 새로 가져올 내용이 없어요.',
   },
   error: {
-    damaged: '손상됐거나 덜 받은 파일이에요. 다시 복사하거나 내려받아 주세요. 기록은 그대로예요.',
+    damaged:
+      '파일이 손상됐거나 일부가 빠져 있어요. 다시 복사하거나 내려받아 주세요. 기록은 그대로예요.',
     extractionFailed:
       '압축을 풀지 못했어요. 파일이 손상됐거나 저장 공간이 부족할 수 있어요. 기록은 그대로예요.',
     foreign:
@@ -128,7 +129,7 @@ export const ko = {
     invalidRecords:
       '올바르지 않은 티켓이 들어 있어요. 이전 휴대폰에서 다시 백업해 주세요. 기록은 그대로예요.',
     newerVersion:
-      '더 새로운 버전에서 만든 백업이에요. 앱을 업데이트하고 다시 시도해 주세요. 기록은 그대로예요.',
+      '새 버전의 앱에서 만든 백업이에요. 앱을 업데이트하고 다시 시도해 주세요. 기록은 그대로예요.',
     tooLarge:
       '백업이 너무 커요. 티켓 5,000장, 사진 한 장 50MB, 전체 4GB까지 가능해요. 기록은 그대로예요.',
     unsafePath:

@@ -37,7 +37,7 @@ export const en = {
 export const ko = {
   title: '배지',
   progress: '{{totalCount}}개 중 {{earnedCount}}개 획득',
-  hint: '직관한 모든 경기가 쌓여요. 승리는 마이팀을 응원한 경기만 인정돼요.',
+  hint: '직관한 경기는 모두 반영돼요. 승리는 마이팀을 응원한 경기만 인정돼요.',
   steps: '{{progress}} / {{target}}',
   earnedOn: '{{date}} 획득',
   name: {

@@ -1,6 +1,6 @@
 export const en = {
   title: 'Add several games',
-  hint: 'Tick each game you attended.',
+  hint: 'Select the games you saw.',
   allHomeGames: 'All home games',
   noGamesTitle: 'No games in this season yet',
   noGamesMessage: 'Pick another season.',

@@ -9,7 +9,7 @@ export const en = {
   stage: { regular: 'Regular season', playoffs: 'Playoffs', finals: 'Finals' },
   loadFailedTitle: "Couldn't load the games",
   teamsFailedTitle: "Couldn't load the teams",
-  loadFailedMessage: 'Check your connection and try again.',
+  resultPending: 'Result pending',
 };
 
 export const ko = {
@@ -23,5 +23,5 @@ export const ko = {
   stage: { regular: '정규시즌', playoffs: '플레이오프', finals: '챔피언결정전' },
   loadFailedTitle: '경기 일정을 불러오지 못했어요',
   teamsFailedTitle: '팀 목록을 불러오지 못했어요',
-  loadFailedMessage: '인터넷 연결을 확인하고 다시 시도해 주세요.',
+  resultPending: '결과 기다리는 중',
 };

@@ -8,11 +8,9 @@ export const en = {
   checkIn: "I'm at this game",
   checkInAfterGame: "I was at today's game",
   checkedIn: "Today's ticket is saved.",
-  undo: 'Undo',
   addDetails: "Add details to today's ticket",
   winRate: 'My win rate',
   latestTickets: 'Latest tickets',
-  seeAll: 'See all',
 };
 
 export const ko = {
@@ -24,9 +22,7 @@ export const ko = {
   checkIn: '지금 직관 중이에요',
   checkInAfterGame: '오늘 경기 직관했어요',
   checkedIn: '오늘의 티켓을 저장했어요.',
-  undo: '되돌리기',
-  addDetails: '오늘의 티켓에 내용 더하기',
+  addDetails: '오늘의 티켓 채우기',
   winRate: '내 직관 승률',
   latestTickets: '최근 티켓',
-  seeAll: '전체 보기',
 };

@@ -70,14 +70,14 @@ export const ko = {
     '링크를 보내거나 QR 코드를 보여 주세요. {{date}}까지, 먼저 수락한 한 명만 쓸 수 있어요.',
   share: '링크 보내기',
   shareFailed: '공유 창을 열지 못했어요. 링크를 길게 눌러 복사해 주세요.',
-  newLink: '다른 친구용 새 링크',
+  newLink: '다른 친구에게 보낼 새 링크',
   newLinkReady: '새 링크를 만들었어요.',
   gameMessage:
     '{{nickname}} 님이 {{date}} {{game}} 경기에 같이 가자고 해요. 버저로그에서 수락해 주세요.',
   friendMessage: '{{nickname}} 님이 직관 승률을 겨루자고 해요. 버저로그에서 수락해 주세요.',
   pastePrompt: '친구에게 링크를 받았나요?',
   pasteTitle: '초대 링크 붙여넣기',
-  pasteMessage: '친구가 보낸 링크로 앱이 열리지 않으면, 복사해서 여기에 붙여넣어 주세요.',
+  pasteMessage: '친구가 보낸 링크로 앱이 열리지 않으면, 복사해서 여기에 붙여 넣어 주세요.',
   open: '초대장 열기',
   linkInvalid: '올바른 초대 링크가 아니에요. 링크 전체를 복사해서 다시 시도해 주세요.',
   afterOnboarding: '팀을 고르면 받은 초대장이 바로 열려요.',
@@ -92,16 +92,16 @@ export const ko = {
   refusal: {
     INVITE_NOT_FOUND: {
       title: '찾을 수 없는 초대예요',
-      message: '링크가 잘렸거나 취소됐을 수 있어요. 친구에게 새 링크를 받아 주세요.',
+      message: '링크가 잘렸거나 취소됐을 수 있어요. 친구에게 새 링크를 요청해 주세요.',
     },
     INVITE_OWN: { title: '내가 보낸 초대 링크예요', message: '초대할 친구에게 보내 주세요.' },
     INVITE_USED: {
       title: '이미 사용된 링크예요',
-      message: '링크는 한 명만 쓸 수 있어요. 친구에게 새 링크를 받아 주세요.',
+      message: '링크는 한 명만 쓸 수 있어요. 친구에게 새 링크를 요청해 주세요.',
     },
     INVITE_EXPIRED: {
       title: '기간이 지난 링크예요',
-      message: '링크는 7일 동안 쓸 수 있어요. 친구에게 새 링크를 받아 주세요.',
+      message: '링크는 7일 동안 쓸 수 있어요. 친구에게 새 링크를 요청해 주세요.',
     },
     ALREADY_FRIENDS: { title: '이미 친구예요', message: '이 링크는 다른 사람이 쓸 수 있어요.' },
   },

@@ -51,7 +51,7 @@ export const ko = {
   signedOutTitle: '우리 중 승리요정은 누구?',
   signedOutMessage: '친구들과 직관 승률을 겨뤄 보세요. 티켓과 사진은 이 휴대폰에만 남아요.',
   offTitle: '랭킹 참여가 꺼져 있어요',
-  offMessage: '지금은 친구와 서로 보이지 않아요. 참여하면 닉네임과 승패만 공유돼요.',
+  offMessage: '지금은 친구와 서로의 승률을 볼 수 없어요. 참여하면 닉네임과 승패만 공유돼요.',
   join: '랭킹 참여하기',
   consent:
     '닉네임과 승패 합계(현재 {{totals}})를 서버에 저장하고 친구에게 보여 줘요. 티켓과 사진은 이 휴대폰에만 남아요.',
@@ -67,7 +67,7 @@ export const ko = {
   noFriendsTitle: '아직 친구가 없어요',
   noFriendsMessage: '같이 직관 가자고 해 보세요. 친구가 수락하면 바로 여기에 나와요.',
   loadFailedTitle: '랭킹을 불러오지 못했어요',
-  stale: '마지막으로 저장한 랭킹이에요. 당겨서 새로 고쳐 보세요.',
+  stale: '마지막으로 저장한 랭킹이에요. 아래로 당기면 새로고침돼요.',
   rank: '{{rank}}위',
   unranked: '아직 순위 없음',
   you: '나',
@@ -82,7 +82,7 @@ export const ko = {
     message:
       '로그인할 때 계정의 경기 수가 이 휴대폰보다 많았어요. 친구에게는 계정 기록({{serverTotals}})이 보이고, 이 휴대폰 기록({{localTotals}})은 올리지 않았어요.',
     useLocal: '이 휴대폰 기록 쓰기',
-    confirmTitle: '{{serverTotals}} → {{localTotals}}, 바꿀까요?',
+    confirmTitle: '승패를 바꿀까요? ({{serverTotals}} → {{localTotals}})',
     confirmMessage: '앞으로 친구에게는 이 휴대폰 티켓의 승패가 보여요.',
     replace: '바꾸기',
   },

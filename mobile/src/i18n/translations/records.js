@@ -3,7 +3,7 @@ export const en = {
   result: { all: 'All', win: 'Wins', loss: 'Losses', pending: 'Pending', void: 'Void' },
   list: 'Tickets',
   search: 'Search tickets',
-  searchPlaceholder: 'Opponent, friend, food, memo',
+  searchPlaceholder: 'Team, name, food, memo',
   clearSearch: 'Clear search',
   filters: 'Filters',
   season: 'Season',

@@ -27,7 +27,7 @@ export const en = {
   more: 'More stats',
   noResultsTitle: 'No results yet',
   performance: 'My form',
-  performanceHint: 'Me vs my team, and streaks',
+  performanceHint: 'Streaks, and me vs my team',
   teamComparison: 'Me vs my team',
   myGames: 'With me there',
   verdict: {
@@ -35,7 +35,7 @@ export const en = {
     equal: 'You and your team are level.',
     lower: 'You were there when they needed you most.',
   },
-  teamSeasons: "The team's rate covers the regular season of\n{{seasons}}.",
+  teamSeasons: "The team's rate counts regular-season games:\n{{seasons}}.",
   teamResultsMissing: "Your team's results aren't loaded yet",
   streaks: 'Streaks',
   streak: {
@@ -68,10 +68,10 @@ export const ko = {
   charm: { food: '행운의 먹거리', companion: '행운의 직관 메이트', arena: '행운의 경기장' },
   advantage: '{{points}}%p',
   tooFewGamesTitle: '3경기를 기록하면 승리 부적이 보여요',
-  tooFewGamesMessage: '마이팀을 응원했고 결과가 나온 경기만 세요.',
+  tooFewGamesMessage: '마이팀을 응원했고 결과가 나온 경기만 집계해요.',
   noCharmTitle: '아직 눈에 띄는 부적이 없어요',
   noCharmMessage:
-    '{{gameCount}}경기 이상 함께했고 내 승률보다 {{points}}%p 이상 높은 먹거리, 메이트, 경기장이 부적이 돼요.',
+    '{{gameCount}}경기 이상 함께한 먹거리, 직관 메이트, 경기장의 승률이 내 승률보다 {{points}}%p 이상 높으면 부적이 돼요.',
   charmTab: { food: '먹거리', companion: '직관 메이트', arena: '경기장' },
   charmRule:
     '{{gameCount}}경기 이상 함께했고 내 승률 {{winRate}}보다 {{points}}%p 이상 높으면, 그중 1위가 부적이 돼요.',

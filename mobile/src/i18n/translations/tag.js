@@ -21,7 +21,7 @@ export const en = {
 export const ko = {
   title: '직관 메이트·먹거리 관리',
   useCount_other: '{{count}}경기',
-  emptyTitle: '아직 아무것도 없어요',
+  emptyTitle: '아직 적어 둔 이름이 없어요',
   emptyMessage: '티켓에 적은 이름을 여기에서 바꾸거나 합치고 지울 수 있어요.',
   name: '이름',
   mergeInto: '다른 이름에 합치기',

@@ -55,3 +55,11 @@ test('a date in a season that the backend lacks has no games', async () => {
 
   expect(await screen.findByText('No games on this day')).toBeVisible();
 });
+
+test('a past game without a score is listed as "Result pending"', async () => {
+  await launchApp({ fixtures: [buildFixture({ status: 'scheduled' })] });
+
+  await pressButton('Add game');
+
+  expect(screen.getByText('Result pending')).toBeVisible();
+});

@@ -89,3 +89,11 @@ test.each([
 
   expect(getRowDates()).toEqual(expectedDates);
 });
+
+test('Records has no search field before the first ticket', async () => {
+  await launchApp();
+
+  await openTab('Records');
+
+  expect(screen.queryByLabelText('Search tickets')).toBeNull();
+});

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { launchApp } from '../../support/renderApp';
 import { buildFixture, buildStoredAttendance } from '../../support/testData';
-import { openTab, pressButton } from '../../support/userActions';
+import { enterText, openTab, pressButton } from '../../support/userActions';
 
 const launchCalendar = async () => {
   await launchApp({
@@ -36,4 +36,17 @@ test('an unlogged game opens its form', async () => {
   await pressButton('Sun, Jan 3, LG, + Log');
 
   expect(screen.getByRole('radio', { name: 'Changwon LG Sakers' })).toBeVisible();
+});
+
+test('a month of an earlier season fetches its games', async () => {
+  await launchApp({
+    fixtures: [buildFixture(), buildFixture({ date: '2013-02-01', awayTeamId: 'lg' })],
+  });
+  await openTab('Records');
+  await pressButton('Calendar');
+
+  await pressButton('January 2027');
+  await enterText('Calendar date', '2013-02-15');
+
+  expect(await screen.findByRole('button', { name: 'Fri, Feb 1, LG, + Log' })).toBeVisible();
 });

@@ -8,7 +8,7 @@ import {
   buildFixture,
   buildStoredAttendance,
 } from '../../support/testData';
-import { pullToRefresh, resumeApp, setOnline } from '../../support/userActions';
+import { pressButton, pullToRefresh, resumeApp, setOnline } from '../../support/userActions';
 
 const NEXT_FIXTURE = buildFixture({ date: '2027-01-10', awayTeamId: 'db', status: 'scheduled' });
 const PENDING_ATTENDANCE = buildStoredAttendance(buildFixture({ status: 'scheduled' }));
@@ -93,4 +93,24 @@ test.each([
   await triggerRefresh(device);
 
   expect(await screen.findByText('100.0%')).toBeVisible();
+});
+
+test("the next game's card opens the calendar on its month", async () => {
+  await launchApp({ fixtures: [NEXT_FIXTURE], now: '2026-12-30T12:00:00+09:00' });
+
+  await pressButton(/vs Wonju DB/);
+
+  expect(screen.getByRole('button', { name: 'January 2027' })).toBeVisible();
+});
+
+test("the off-season Home offers the latest season's summary", async () => {
+  await launchApp({
+    fixtures: [buildFixture()],
+    attendances: [buildStoredAttendance(), ...buildAttendanceHistory([{}, {}], '2025-11-01')],
+    now: '2027-08-15T12:00:00+09:00',
+  });
+
+  await pressButton(/2026-27 in one image/);
+
+  expect(screen.getByRole('heading', { name: 'Season summary' })).toBeVisible();
 });

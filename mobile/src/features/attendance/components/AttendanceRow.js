@@ -6,7 +6,7 @@ import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import { useLocalization } from '../../../i18n/useLocalization';
-import { spacing } from '../../../theme/theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../../theme/theme';
 import { useTheme } from '../../../theme/ThemeContext';
 import ScoreText from '../../fixture/components/ScoreText';
 import TeamCrest from '../../fixture/components/TeamCrest';
@@ -32,7 +32,7 @@ const AttendanceRow = ({ attendance }) => {
       style={[styles.card, { borderTopColor: colors[tone] }]}
     >
       <View style={styles.date}>
-        <AppText variant="numberSmall" maxFontSizeMultiplier={1.1}>
+        <AppText variant="numberSmall" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {formatDate(fixture.date, 'numeric')}
         </AppText>
         <AppText variant="caption" color="textSecondary">
@@ -50,16 +50,18 @@ const AttendanceRow = ({ attendance }) => {
         />
       </Svg>
       <View style={styles.game}>
-        <View style={styles.matchup}>
-          <TeamCrest team={fixture.homeTeam} size={28} />
-          <ScoreText fixture={fixture} variant="numberSmall" />
-          <TeamCrest team={fixture.awayTeam} size={28} />
+        <View style={styles.headline}>
+          <View style={styles.matchup}>
+            <TeamCrest team={fixture.homeTeam} size={28} />
+            <ScoreText fixture={fixture} variant="numberSmall" />
+            <TeamCrest team={fixture.awayTeam} size={28} />
+          </View>
+          <Badge label={resultLabel} tone={tone} />
         </View>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+        <AppText variant="caption" color="textSecondary">
           {getLocalizedField(fixture, 'arena')}
         </AppText>
       </View>
-      <Badge label={resultLabel} tone={tone} />
     </Card>
   );
 };
@@ -74,7 +76,14 @@ const styles = StyleSheet.create({
     borderTopWidth: 3,
   },
   date: { width: 64, alignItems: 'center' },
-  game: { flex: 1, gap: 2, paddingLeft: spacing.md },
+  game: { flex: 1, gap: spacing.xs, paddingLeft: spacing.md },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 2,
+  },
   matchup: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });
 

@@ -1,21 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
 import ConfirmDialog from '../../../components/ConfirmDialog';
+import { useCloseScreen } from '../../../navigation/useCloseScreen';
 import { useWriteDispatch } from '../../../store/useWriteDispatch';
 import { deleteAttendance } from '../attendanceThunks';
 
 const DeleteTicketButton = ({ attendanceId, style }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const dispatchWrite = useWriteDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const handleDelete = async () => {
     setIsConfirming(false);
     if (await dispatchWrite(deleteAttendance(attendanceId))) {
-      navigation.goBack();
+      closeScreen();
     }
   };
 

@@ -55,7 +55,7 @@ const BulkEntryScreen = ({ navigation }) => {
     <Screen
       footer={
         <Button
-          label={t('bulkEntry.save', { count })}
+          label={count === 0 ? t('common.save') : t('bulkEntry.save', { count })}
           isDisabled={count === 0}
           onPress={handleSave}
         />

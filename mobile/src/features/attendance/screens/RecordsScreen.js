@@ -19,7 +19,7 @@ import { selectSearchResults } from '../recordSearch';
 
 const RecordsScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const attendances = useSelector(selectAttendances);
+  const hasRecords = useSelector(selectAttendances).length > 0;
   const [filters, setFilters] = useState(EMPTY_FILTERS);
   const [query, setQuery] = useState('');
   const searchResults = useSelector((state) => selectSearchResults(state, query));
@@ -55,22 +55,28 @@ const RecordsScreen = ({ navigation }) => {
           label={t('calendar.title')}
           onPress={() => navigation.navigate('Calendar')}
         />
-        <IconButton
-          icon="tune-variant"
-          label={t('records.filters')}
-          onPress={() => setIsFilterSheetOpen(true)}
-        />
+        {hasRecords && (
+          <IconButton
+            icon="tune-variant"
+            label={t('records.filters')}
+            onPress={() => setIsFilterSheetOpen(true)}
+          />
+        )}
       </TabHeader>
-      <RecordSearchField query={query} onChange={setQuery} />
-      <ResultTabs
-        attendances={anyResultAttendances}
-        result={filters.result}
-        onChange={(result) => handleFilterChange({ result })}
-      />
+      {hasRecords && (
+        <>
+          <RecordSearchField query={query} onChange={setQuery} />
+          <ResultTabs
+            attendances={anyResultAttendances}
+            result={filters.result}
+            onChange={(result) => handleFilterChange({ result })}
+          />
+        </>
+      )}
       <AttendanceList
         attendances={visibleAttendances}
         header={<ActiveFilterChips filters={filters} onChange={handleFilterChange} />}
-        emptyState={attendances.length === 0 ? <NoRecordsState /> : noMatchState}
+        emptyState={hasRecords ? noMatchState : <NoRecordsState />}
       />
       {isFilterSheetOpen && (
         <RecordFilterSheet

@@ -10,6 +10,7 @@ import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
 import TextButton from '../../../components/TextButton';
 import Wordmark from '../../../components/Wordmark';
+import { useCloseScreen } from '../../../navigation/useCloseScreen';
 import { radii, spacing } from '../../../theme/theme';
 import { selectIsSignedIn } from '../authSlice';
 import CodeStep from '../components/CodeStep';
@@ -17,6 +18,7 @@ import EmailStep from '../components/EmailStep';
 
 const SignInScreen = ({ navigation }) => {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const isSignedIn = useSelector(selectIsSignedIn);
   const [{ step, email }, setProgress] = useState({ step: 'email', email: '' });
 
@@ -32,7 +34,7 @@ const SignInScreen = ({ navigation }) => {
     <Screen>
       <View style={styles.header}>
         <Wordmark />
-        <IconButton icon="close" label={t('common.close')} onPress={() => navigation.goBack()} />
+        <IconButton icon="close" label={t('common.close')} onPress={closeScreen} />
       </View>
       <ScrollContent>
         <View style={styles.titleBlock}>

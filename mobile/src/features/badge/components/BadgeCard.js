@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
+import PercentageBar from '../../../components/PercentageBar';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { spacing } from '../../../theme/theme';
 import { useThemedStyles } from '../../../theme/ThemeContext';
-import PercentageBar from '../../stats/components/PercentageBar';
 import { MAX_CLOSE_WIN_MARGIN } from '../badges';
 import BadgeMedal from './BadgeMedal';
 

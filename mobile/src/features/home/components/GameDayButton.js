@@ -20,7 +20,7 @@ const GameDayButton = () => {
   const handleCheckIn = async () => {
     if (await dispatchWrite(logMyTeamFixtures([fixture]))) {
       showSnackbar(t('home.checkedIn'), {
-        label: t('home.undo'),
+        label: t('common.undo'),
         onPress: () => dispatchWrite(deleteFixtureAttendance(fixture.id)),
       });
     }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
@@ -15,6 +16,7 @@ import { selectMyTeamId } from '../../settings/settingsSlice';
 
 const NextGameCard = ({ fixture }) => {
   const { t, formatDate, formatTeamName, getLocalizedField } = useLocalization();
+  const navigation = useNavigation();
   const styles = useThemedStyles(createStyles);
   const myTeamId = useSelector(selectMyTeamId);
   const dayCountText = formatDayCount(useSelector(selectToday), fixture.date);
@@ -22,7 +24,10 @@ const NextGameCard = ({ fixture }) => {
   const opponent = getOpponent(fixture, myTeamId);
 
   return (
-    <Card style={styles.card}>
+    <Card
+      onPress={() => navigation.navigate('Calendar', { date: fixture.date })}
+      style={styles.card}
+    >
       <View style={styles.details}>
         <Badge label={t('home.nextGame', { side })} />
         <View style={styles.opponent}>

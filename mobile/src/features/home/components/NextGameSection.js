@@ -1,8 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Card from '../../../components/Card';
-import ListGroup from '../../../components/ListGroup';
-import ListRow from '../../../components/ListRow';
 import LoadingState from '../../../components/LoadingState';
 import LoadFailedState from '../../fixture/components/LoadFailedState';
 import {
@@ -14,9 +11,9 @@ import { selectRefreshError } from '../../fixture/fixtureSlice';
 import { useFixtureRefresh } from '../../fixture/useFixtureRefresh';
 import { selectLiveFixture } from '../../liveScore/liveScoreSelectors';
 import NextGameCard from './NextGameCard';
+import OffSeasonCard from './OffSeasonCard';
 
 const NextGameSection = () => {
-  const { t } = useTranslation();
   const { isRefreshing, handleRefresh } = useFixtureRefresh();
   const nextFixture = useSelector(selectNextFixture);
   const liveFixture = useSelector(selectLiveFixture);
@@ -29,15 +26,7 @@ const NextGameSection = () => {
     return nextFixture === liveFixture ? null : <NextGameCard fixture={nextFixture} />;
   }
   if (isCached) {
-    return (
-      <ListGroup>
-        <ListRow
-          icon="basketball"
-          label={t('home.offSeasonTitle')}
-          description={t('home.offSeasonMessage')}
-        />
-      </ListGroup>
-    );
+    return <OffSeasonCard />;
   }
   return (
     <Card>

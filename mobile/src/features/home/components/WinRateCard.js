@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
-import { spacing } from '../../../theme/theme';
+import { spacing, typography } from '../../../theme/theme';
 import { formatWinRate } from '../../../utils/format';
 import WinRateBar from '../../stats/components/WinRateBar';
 import { selectTotals } from '../../stats/statsSelectors';
@@ -20,7 +20,14 @@ const WinRateCard = ({ onPress }) => {
         {t('home.winRate')}
       </AppText>
       <View style={styles.figures}>
-        <AppText variant="numberLarge">{winRateText}</AppText>
+        <AppText variant="numberLarge">
+          {winRateText.replace('%', '')}
+          {winRateText.endsWith('%') && (
+            <AppText variant="numberLarge" style={styles.percentSign}>
+              %
+            </AppText>
+          )}
+        </AppText>
         <AppText variant="bodyBold">{totalsText}</AppText>
       </View>
       <WinRateBar totals={totals} />
@@ -36,6 +43,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginBottom: spacing.sm,
   },
+  percentSign: { fontSize: typography.title.fontSize },
 });
 
 export default WinRateCard;

@@ -45,7 +45,7 @@ const HomeScreen = ({ navigation }) => {
             title={t('home.latestTickets')}
             action={
               <TextButton
-                label={t('home.seeAll')}
+                label={t('common.seeAll')}
                 trailingIcon="chevron-right"
                 onPress={() => navigation.navigate('Records')}
               />

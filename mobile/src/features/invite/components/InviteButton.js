@@ -17,6 +17,7 @@ const InviteButton = () => {
   return (
     <>
       <Button
+        variant={isRankingOn ? 'primary' : 'secondary'}
         icon="account-plus"
         label={t('invite.inviteToGame')}
         onPress={isRankingOn ? openPicker : () => setIsJoining(true)}

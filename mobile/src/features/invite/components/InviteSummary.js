@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
+import Avatar from '../../../components/Avatar';
 import { spacing } from '../../../theme/theme';
 import FixtureCard from '../../fixture/components/FixtureCard';
 import { selectTeams } from '../../fixture/fixtureSlice';
 import { attachSeasonTeams } from '../../fixture/seasonTeams';
-import Avatar from '../../ranking/components/Avatar';
 
 const InviteSummary = ({ invite }) => {
   const { t } = useTranslation();

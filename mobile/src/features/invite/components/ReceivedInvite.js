@@ -51,13 +51,13 @@ const ReceivedInvite = ({ inviteToken, onClose }) => {
   const footer = invite && (
     <>
       {acceptErrorMessage && <Banner message={acceptErrorMessage} />}
-      <Button label={t('invite.accept')} isBusy={flow.isAccepting} onPress={flow.handleAccept} />
       <Button
         variant="secondary"
         label={t('invite.decline')}
         isDisabled={flow.isAccepting}
         onPress={onClose}
       />
+      <Button label={t('invite.accept')} isBusy={flow.isAccepting} onPress={flow.handleAccept} />
     </>
   );
 

@@ -41,7 +41,6 @@ const InviteLinkScreen = ({ navigation, route }) => {
     <Button icon="refresh" label={t('common.retry')} onPress={handleNewLink} />
   ) : (
     <>
-      <ShareInviteButton url={invite?.url} fixture={fixture} />
       <Button
         variant="secondary"
         icon="link-plus"
@@ -49,6 +48,7 @@ const InviteLinkScreen = ({ navigation, route }) => {
         isDisabled={!invite}
         onPress={handleNewLink}
       />
+      <ShareInviteButton url={invite?.url} fixture={fixture} />
     </>
   );
 

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
+import Avatar from '../../../components/Avatar';
 import Icon from '../../../components/Icon';
 import { radii, spacing } from '../../../theme/theme';
 import { useThemedStyles } from '../../../theme/ThemeContext';
-import Avatar from './Avatar';
 
 const BLOCK_HEIGHTS_BY_RANK = { 1: 88, 2: 64, 3: 48 };
 

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
+import Avatar from '../../../components/Avatar';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import { spacing } from '../../../theme/theme';
 import { formatWinRate } from '../../../utils/format';
 import { describeRankingRow } from '../describeRankingRow';
-import Avatar from './Avatar';
 
 const RankingRow = ({ row, isOwn = false, onPress }) => {
   const { t } = useTranslation();
@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
   },
   rank: { minWidth: 24 },
   texts: { flex: 1, marginLeft: spacing.xs },
-  nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
   nickname: { flexShrink: 1 },
 });
 

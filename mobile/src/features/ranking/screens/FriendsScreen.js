@@ -8,6 +8,7 @@ import TabHeader from '../../../navigation/TabHeader';
 import { selectHasSessionExpired, selectIsRankingOn, selectIsSignedIn } from '../../auth/authSlice';
 import InviteButton from '../../invite/components/InviteButton';
 import PasteLinkButton from '../../invite/components/PasteLinkButton';
+import JoinRankingButton from '../components/JoinRankingButton';
 import RankingContent from '../components/RankingContent';
 import RankingIntro from '../components/RankingIntro';
 import RankingOffContent from '../components/RankingOffContent';
@@ -19,7 +20,10 @@ const FriendsScreen = ({ navigation }) => {
   const hasSessionExpired = useSelector(selectHasSessionExpired);
 
   const footer = isSignedIn ? (
-    <InviteButton />
+    <>
+      <InviteButton />
+      {!isRankingOn && <JoinRankingButton />}
+    </>
   ) : (
     <Button
       icon="login"

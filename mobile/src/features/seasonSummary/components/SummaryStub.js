@@ -29,6 +29,8 @@ const SummaryStub = ({ summary: { charms, mostVisitedArenaId }, areCompanionsHid
     charms.length > 0
       ? charms.map(describeCharm)
       : [{ label: t('stats.luckyCharms'), value: t('seasonSummary.noCharm') }];
+  const valueProps =
+    fields.length === 1 ? { size: 22, numberOfLines: 3 } : { size: 15, numberOfLines: 1 };
 
   return (
     <View style={styles.stub}>
@@ -38,7 +40,7 @@ const SummaryStub = ({ summary: { charms, mostVisitedArenaId }, areCompanionsHid
             <TicketText size={11.5} color="stubLabel" style={styles.label}>
               {label}
             </TicketText>
-            <TicketText size={15} color="stubText" numberOfLines={1} adjustsFontSizeToFit>
+            <TicketText {...valueProps} color="stubText" adjustsFontSizeToFit>
               {value}
             </TicketText>
           </View>

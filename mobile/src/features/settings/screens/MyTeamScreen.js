@@ -4,18 +4,20 @@ import AppText from '../../../components/AppText';
 import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
 import StackHeader from '../../../components/StackHeader';
+import { useCloseScreen } from '../../../navigation/useCloseScreen';
 import { useWriteDispatch } from '../../../store/useWriteDispatch';
 import LeagueTeamPicker from '../components/LeagueTeamPicker';
 import { selectMyTeamId, updateSettings } from '../settingsSlice';
 
-const MyTeamScreen = ({ navigation }) => {
+const MyTeamScreen = () => {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const dispatchWrite = useWriteDispatch();
   const myTeamId = useSelector(selectMyTeamId);
 
   const handleSelect = async (teamId) => {
     if (await dispatchWrite(updateSettings({ myTeamId: teamId }))) {
-      navigation.popTo('Settings');
+      closeScreen();
     }
   };
 

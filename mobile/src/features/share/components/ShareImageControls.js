@@ -35,8 +35,8 @@ const ShareImageControls = ({
 };
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });
 
 export default ShareImageControls;

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
+import PercentageBar from '../../../components/PercentageBar';
 import ScrollContent from '../../../components/ScrollContent';
 import { spacing } from '../../../theme/theme';
 import { splitIntoBatches } from '../../../utils/collections';
-import PercentageBar from './PercentageBar';
 
 const COLUMN_COUNT = 2;
 

@@ -5,6 +5,7 @@ import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
 import { countCollectedStamps, selectArenaStamps } from '../../arenaStamp/arenaStamps';
 import { countEarnedBadges, selectBadges } from '../../badge/badges';
+import SeasonSummaryRow from '../../seasonSummary/components/SeasonSummaryRow';
 import { selectCountedInPeriod } from '../periodSelectors';
 
 /** Links to the screens below Stats, which open on `season`. */
@@ -49,14 +50,7 @@ const StatsMenu = ({ season }) => {
         })}
         onPress={() => navigation.navigate('Badges', { season })}
       />
-      {summarySeason && (
-        <ListRow
-          icon="star-shooting"
-          label={t('seasonSummary.title')}
-          description={t('seasonSummary.hint', { season: summarySeason })}
-          onPress={() => navigation.navigate('SeasonSummary', { season: summarySeason })}
-        />
-      )}
+      {summarySeason && <SeasonSummaryRow season={summarySeason} />}
     </ListGroup>
   );
 };

@@ -1,5 +1,5 @@
 import { calculateWinRate } from '@buzzerlog/common/winRate';
-import PercentageBar from './PercentageBar';
+import PercentageBar from '../../../components/PercentageBar';
 
 const WinRateBar = ({ totals }) => <PercentageBar percentage={calculateWinRate(totals) ?? 0} />;
 

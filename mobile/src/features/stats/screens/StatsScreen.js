@@ -37,7 +37,7 @@ const StatsScreen = ({ navigation }) => {
 
   const seeAllButton = gameCount > 0 && (
     <TextButton
-      label={t('home.seeAll')}
+      label={t('common.seeAll')}
       trailingIcon="chevron-right"
       onPress={() => openCharmTable('food')}
     />

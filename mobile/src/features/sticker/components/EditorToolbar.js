@@ -30,7 +30,7 @@ const EditorToolbar = ({ editor: { placements, history, selectedId }, dispatchEd
       </AppText>
       <IconButton
         icon="undo"
-        label={t('sticker.undo')}
+        label={t('common.undo')}
         isDisabled={history.length === 0}
         onPress={() => dispatchEdit({ type: 'undo' })}
       />

@@ -29,7 +29,7 @@ const TagListScreen = ({ navigation }) => {
       key={tag.id}
       icon={TAG_ICONS[kind]}
       label={tag.name}
-      value={t('tag.useCount', { count: tag.useCount })}
+      description={t('tag.useCount', { count: tag.useCount })}
       onPress={() => navigation.navigate('TagEdit', { kind, tag })}
     />
   );

@@ -8,7 +8,8 @@ const TicketText = ({ size, font = 'bold', color = 'text', style, ...textProps }
   const textStyle = {
     fontFamily: fonts[font],
     fontSize,
-    lineHeight: fontSize * 1.25,
+    // iOS shrinks fitted text to 4 points when its frame is rounded to less than `lineHeight`.
+    lineHeight: textProps.adjustsFontSizeToFit ? undefined : fontSize * 1.25,
     color: ticketColors[color],
   };
   return (

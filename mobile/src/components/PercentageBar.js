@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { radii } from '../../../theme/theme';
-import { useThemedStyles } from '../../../theme/ThemeContext';
+import { radii } from '../theme/theme';
+import { useThemedStyles } from '../theme/ThemeContext';
 
 const PercentageBar = ({ percentage }) => {
   const styles = useThemedStyles(createStyles);

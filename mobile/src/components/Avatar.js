@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../../components/AppText';
-import Icon from '../../../components/Icon';
-import { radii } from '../../../theme/theme';
-import { useThemedStyles } from '../../../theme/ThemeContext';
+import AppText from './AppText';
+import Icon from './Icon';
+import { radii } from '../theme/theme';
+import { useThemedStyles } from '../theme/ThemeContext';
 
 /** The first character of `nickname` in a circle, or a silhouette without one. */
 const Avatar = ({ nickname, size, hasRing = false }) => {
