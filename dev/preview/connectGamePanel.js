@@ -3,7 +3,7 @@ import {
   selectMyTeamFixtures,
   selectUpcomingMyTeamFixtures,
 } from '../../mobile/src/features/fixture/fixtureSelectors';
-import { selectNeedsRegistration } from '../../mobile/src/features/liveScore/gatewayThunks';
+import { selectNeedsRegistration } from '../../mobile/src/features/liveScore/gatewaySelectors';
 import { selectNotifiedFixtureIds } from '../../mobile/src/features/notification/notificationSlice';
 import { selectMyTeamId } from '../../mobile/src/features/settings/settingsSlice';
 import { buildGameScript } from './buildGameScript';

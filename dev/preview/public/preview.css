@@ -11,10 +11,18 @@ body,
 
 body {
   overflow: hidden;
+  /* Wraps Korean between words, as `lineBreakStrategyIOS` does in AppText. */
+  word-break: keep-all;
 }
 
 #root {
   display: flex;
+}
+
+/* A phone draws no focus ring in a text input. TextField marks its own focus. */
+input[dir],
+textarea {
+  outline: none;
 }
 
 #status {

@@ -1,6 +1,9 @@
+const isActive = () => document.visibilityState === 'visible';
+
 export const fakeAppState = {
+  isActive,
   subscribe: (listener) => {
-    const notifyListener = () => listener(document.visibilityState === 'visible');
+    const notifyListener = () => listener(isActive());
     document.addEventListener('visibilitychange', notifyListener);
     return () => document.removeEventListener('visibilitychange', notifyListener);
   },
