@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
+    paddingVertical: spacing.sm,
   },
 });
 

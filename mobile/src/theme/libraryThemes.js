@@ -11,7 +11,6 @@ export const createPaperTheme = ({ colors, isDark }) => {
     fonts: configureFonts({ config: { fontFamily: fonts.regular, letterSpacing: 0 } }),
     colors: {
       ...PaperDefaultTheme.colors,
-      surfaceVariant: colors.neutral,
       primary: colors.accentText,
       backdrop: colors.backdrop,
       inverseSurface: inverseColors.inset,

@@ -27,7 +27,7 @@ const readLoggedDates = (device) =>
 test('80 games over three seasons take 85 taps', async () => {
   const buildSeason = (firstDate, length) =>
     Array.from({ length }, (_, index) => buildFixture({ date: addDays(firstDate, index) }));
-  const tickEveryGame = async () =>
+  const selectEveryGame = async () =>
     (await screen.findAllByText('Samsung')).forEach((row) => fireEvent.press(row));
   const pressSpy = jest.spyOn(fireEvent, 'press');
   const device = await launchBulkEntry({
@@ -38,11 +38,11 @@ test('80 games over three seasons take 85 taps', async () => {
     ],
   });
 
-  await tickEveryGame();
+  await selectEveryGame();
   await pressControl('radio', '2025-26');
-  await tickEveryGame();
+  await selectEveryGame();
   await pressControl('radio', '2024-25');
-  await tickEveryGame();
+  await selectEveryGame();
   await pressButton('Save 80 games');
 
   expect(readLoggedDates(device)).toHaveLength(80);

@@ -48,16 +48,17 @@ const ReceivedInvite = ({ inviteToken, onClose }) => {
     );
   }
 
+  // Accept is not last, so that a second tap cannot land on the consent sheet's button.
   const footer = invite && (
     <>
       {acceptErrorMessage && <Banner message={acceptErrorMessage} />}
+      <Button label={t('invite.accept')} isBusy={flow.isAccepting} onPress={flow.handleAccept} />
       <Button
         variant="secondary"
         label={t('invite.decline')}
         isDisabled={flow.isAccepting}
         onPress={onClose}
       />
-      <Button label={t('invite.accept')} isBusy={flow.isAccepting} onPress={flow.handleAccept} />
     </>
   );
 
