@@ -29,7 +29,6 @@ export const isValidDate = (date) => {
   if (typeof date !== 'string' || !DATE_PATTERN.test(date)) {
     return false;
   }
-  // The round trip rejects dates that Date.parse rolls over, such as 2027-02-30.
-  const timestamp = getKstDayStart(date);
-  return !Number.isNaN(timestamp) && toKstDate(timestamp) === date;
+  // The day differs for a date that is invalid or rolls over, such as 2027-02-30.
+  return new Date(date).getUTCDate() === Number(date.slice(8));
 };

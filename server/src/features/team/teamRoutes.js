@@ -3,5 +3,7 @@ import { TEAMS } from './teams.js';
 
 export const registerTeamRoutes = async (app) => {
   const response = serializeResponse(TEAMS);
-  app.get('/teams', async (request, reply) => negotiateResponse(request, reply, response));
+  app.get('/teams', (request, reply) => {
+    reply.send(negotiateResponse(request, reply, response));
+  });
 };
