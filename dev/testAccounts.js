@@ -1,6 +1,6 @@
 import { upsertUser } from '../server/src/features/auth/accountQueries.js';
 import { insertFriendship } from '../server/src/features/ranking/friendshipQueries.js';
-import { upsertProfile } from '../server/src/features/ranking/profileQueries.js';
+import { upsertProfiles } from '../server/src/features/ranking/profileQueries.js';
 
 // The first has no games, so signing in with an empty app does not ask to replace its totals.
 export const TEST_ACCOUNTS = [
@@ -21,7 +21,7 @@ export const seedAccounts = (database, accounts) =>
     const userIds = [];
     for (const { email, ...profile } of accounts) {
       const userId = await upsertUser(transaction, email);
-      await upsertProfile(transaction, { userId, ...profile });
+      await upsertProfiles(transaction, [{ userId, ...profile }]);
       for (const friendId of userIds) {
         await insertFriendship(transaction, userId, friendId);
       }

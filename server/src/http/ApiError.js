@@ -7,3 +7,6 @@ export class ApiError extends Error {
     this.code = code;
   }
 }
+
+export const createRevokedTokenError = () =>
+  new ApiError('UNAUTHORIZED', 'the bearer token was revoked during the request');

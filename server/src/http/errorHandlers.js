@@ -1,6 +1,6 @@
 import { HTTP_STATUS_BY_ERROR_CODE } from '@buzzerlog/common/errorCodes';
 import { DatabaseUnavailableError } from '../database/DatabaseUnavailableError.js';
-import { ApiError } from './ApiError.js';
+import { ApiError, createRevokedTokenError } from './ApiError.js';
 
 const FOREIGN_KEY_VIOLATION_CODE = '23503';
 
@@ -13,7 +13,7 @@ const toApiError = (error, request) => {
   }
   // Users and sessions are the only referenced rows that are ever deleted.
   if (error.code === FOREIGN_KEY_VIOLATION_CODE) {
-    return new ApiError('UNAUTHORIZED', 'the bearer token was revoked during the request');
+    return createRevokedTokenError();
   }
   if (error.statusCode === 413) {
     return new ApiError(

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { upsertUser } from '../../../server/src/features/auth/accountQueries.js';
 import { replaceSession } from '../../../server/src/features/auth/sessionQueries.js';
-import { upsertProfile } from '../../../server/src/features/ranking/profileQueries.js';
+import { upsertProfiles } from '../../../server/src/features/ranking/profileQueries.js';
 import { sendRequest } from './sendRequest.js';
 
 export const requestCode = (server, email, language) =>
@@ -24,7 +24,7 @@ export const createUser = async (database) => {
 
 export const createRankedUser = async (database, profile = {}) => {
   const user = await createUser(database);
-  await upsertProfile(database, { ...user, nickname: 'Mina', wins: 3, losses: 2, ...profile });
+  await upsertProfiles(database, [{ ...user, nickname: 'Mina', wins: 3, losses: 2, ...profile }]);
   return user;
 };
 

@@ -1,5 +1,5 @@
 import { isValidEmail, normalizeEmail } from '@buzzerlog/common/email';
-import { ApiError } from '../../http/ApiError.js';
+import { ApiError, createRevokedTokenError } from '../../http/ApiError.js';
 import { getBearerToken } from '../../http/bearerToken.js';
 import { buildObjectSchema } from '../../http/schemas.js';
 import { deleteAccount, selectAccount } from './accountQueries.js';
@@ -49,7 +49,7 @@ export const registerAuthRoutes = async (app, services) => {
   app.get('/account', { onRequest: requireUser }, async ({ userId }) => {
     const account = await selectAccount(database, userId);
     if (!account) {
-      throw new ApiError('UNAUTHORIZED', 'the account was deleted during the request');
+      throw createRevokedTokenError();
     }
     return account;
   });

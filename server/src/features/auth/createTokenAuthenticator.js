@@ -1,23 +1,15 @@
-import DataLoader from 'dataloader';
+import { batchQuery } from '../../database/batchQuery.js';
 import { renewSession, selectSessions } from './sessionQueries.js';
 
-/**
- * Returns a function from a token to the id of the user whom it signs in, or null.
- *
- * The calls of one event loop iteration share a query. It starts after those calls and its result
- * is not cached, so a revoked token fails at once on every process.
- */
+/** Returns a function from a token to the id of its user, or null. It renews a session daily. */
 export const createTokenAuthenticator = (database) => {
-  const sessionLoader = new DataLoader((tokens) => selectSessions(database, tokens), {
-    batchScheduleFn: setImmediate,
-    cache: false,
-  });
+  const selectSession = batchQuery((tokens) => selectSessions(database, tokens));
 
   return async (token) => {
     if (typeof token !== 'string' || token === '') {
       return null;
     }
-    const { userId, needsRenewal } = await sessionLoader.load(token);
+    const { userId, needsRenewal } = await selectSession(token);
     if (needsRenewal) {
       await renewSession(database, token);
     }

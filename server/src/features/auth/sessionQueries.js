@@ -4,7 +4,7 @@ import { hashToken } from '../../http/bearerToken.js';
 const TOKEN_BYTE_COUNT = 32;
 const IDLE_TIMEOUT = "interval '180 days'";
 
-// A named statement is parsed once for each connection.
+// A named statement is planned once for each connection.
 const SELECT_SESSIONS_STATEMENT = {
   name: 'selectSessions',
   text: `

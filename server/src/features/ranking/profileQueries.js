@@ -1,26 +1,50 @@
-const UPSERT_PROFILE_STATEMENT = {
-  name: 'upsertProfile',
+// The lock keeps the deletion of one user from failing the statement for the others, and the fixed
+// order prevents a deadlock.
+const UPSERT_PROFILES_STATEMENT = {
+  name: 'upsertProfiles',
   text: `
-    INSERT INTO profiles (user_id, nickname, wins, losses) VALUES ($1, $2, $3, $4)
-    ON CONFLICT (user_id) DO UPDATE SET nickname = $2, wins = $3, losses = $4, updated_at = now()`,
+    INSERT INTO profiles (user_id, nickname, wins, losses)
+    SELECT id, nickname, wins, losses
+    FROM unnest($1::uuid[], $2::text[], $3::int[], $4::int[]) AS inputs (id, nickname, wins, losses)
+    JOIN users USING (id)
+    ORDER BY id FOR KEY SHARE OF users
+    ON CONFLICT (user_id) DO UPDATE SET
+      nickname = excluded.nickname, wins = excluded.wins, losses = excluded.losses,
+      updated_at = now()
+    RETURNING user_id AS "userId"`,
 };
 
 // With OR in place of UNION ALL, PostgreSQL scans the whole profiles table.
 const SELECT_RANKING_PROFILES_STATEMENT = {
   name: 'selectRankingProfiles',
   text: `
-    SELECT user_id AS "userId", nickname, wins, losses
-    FROM (
-      SELECT $1::uuid AS user_id
-      UNION ALL SELECT user_b FROM friendships WHERE user_a = $1
-      UNION ALL SELECT user_a FROM friendships WHERE user_b = $1
-    ) AS members
-    JOIN profiles USING (user_id)
-    WHERE EXISTS (SELECT FROM profiles WHERE user_id = $1)`,
+    SELECT (
+      SELECT json_agg(profile) FROM (
+        SELECT user_id AS "userId", nickname, wins, losses
+        FROM (
+          SELECT viewer_id AS user_id
+          UNION ALL SELECT user_b FROM friendships WHERE user_a = viewer_id
+          UNION ALL SELECT user_a FROM friendships WHERE user_b = viewer_id
+        ) AS members
+        JOIN profiles USING (user_id)
+        WHERE EXISTS (SELECT FROM profiles WHERE user_id = viewer_id)
+      ) AS profile
+    ) AS profiles
+    FROM unnest($1::uuid[]) WITH ORDINALITY AS inputs (viewer_id, ordinal)
+    ORDER BY ordinal`,
 };
 
-export const upsertProfile = (database, { userId, nickname, wins, losses }) =>
-  database.query(UPSERT_PROFILE_STATEMENT, [userId, nickname, wins, losses]);
+/** Returns for each of `profiles` whether its user exists. A user's last profile is stored. */
+export const upsertProfiles = async (database, profiles) => {
+  // ON CONFLICT cannot update a row twice.
+  const lastProfiles = [...new Map(profiles.map((profile) => [profile.userId, profile])).values()];
+  const columns = ['userId', 'nickname', 'wins', 'losses'].map((field) =>
+    lastProfiles.map((profile) => profile[field]),
+  );
+  const { rows } = await database.query(UPSERT_PROFILES_STATEMENT, columns);
+  const storedUserIds = new Set(rows.map(({ userId }) => userId));
+  return profiles.map(({ userId }) => storedUserIds.has(userId));
+};
 
 export const deleteProfile = (database, userId) =>
   database.query('DELETE FROM profiles WHERE user_id = $1', [userId]);
@@ -28,6 +52,8 @@ export const deleteProfile = (database, userId) =>
 export const hasProfile = async (database, userId) =>
   (await database.query('SELECT FROM profiles WHERE user_id = $1', [userId])).rowCount === 1;
 
-/** Returns the profiles of the user and the user's friends, or none if the user has no profile. */
-export const selectRankingProfiles = async (database, userId) =>
-  (await database.query(SELECT_RANKING_PROFILES_STATEMENT, [userId])).rows;
+/** Returns for each user their own profile and their friends', or none if they have no profile. */
+export const selectRankingProfiles = async (database, userIds) => {
+  const { rows } = await database.query(SELECT_RANKING_PROFILES_STATEMENT, [userIds]);
+  return rows.map(({ profiles }) => profiles ?? []);
+};

@@ -1,10 +1,11 @@
 import { findTextError, NICKNAME_RULE, normalizeText } from '@buzzerlog/common/text';
-import { ApiError } from '../../http/ApiError.js';
+import { batchQuery } from '../../database/batchQuery.js';
+import { ApiError, createRevokedTokenError } from '../../http/ApiError.js';
 import { buildObjectSchema, UUID_SCHEMA } from '../../http/schemas.js';
 import { lockUsers } from '../auth/accountQueries.js';
 import { deleteUnusedInvites } from '../invite/inviteQueries.js';
 import { deleteFriendship } from './friendshipQueries.js';
-import { deleteProfile, selectRankingProfiles, upsertProfile } from './profileQueries.js';
+import { deleteProfile, selectRankingProfiles, upsertProfiles } from './profileQueries.js';
 import { rankProfiles } from './rankProfiles.js';
 
 const GAME_COUNT_SCHEMA = { type: 'integer', minimum: 0, maximum: 10_000 };
@@ -30,11 +31,17 @@ const parseNickname = (nickname) => {
 };
 
 export const registerRankingRoutes = async (app, { database, requireUser }) => {
+  const saveProfile = batchQuery((profiles) => upsertProfiles(database, profiles));
+  const loadRankingProfiles = batchQuery((userIds) => selectRankingProfiles(database, userIds));
+
   app.addHook('onRequest', requireUser);
 
   app.put('/profile', { schema: PROFILE_SCHEMA }, async ({ userId, body }, reply) => {
     const { nickname, wins, losses } = body;
-    await upsertProfile(database, { userId, nickname: parseNickname(nickname), wins, losses });
+    const isStored = await saveProfile({ userId, nickname: parseNickname(nickname), wins, losses });
+    if (!isStored) {
+      throw createRevokedTokenError();
+    }
     reply.code(204);
   });
 
@@ -47,9 +54,7 @@ export const registerRankingRoutes = async (app, { database, requireUser }) => {
     reply.code(204);
   });
 
-  app.get('/ranking', async ({ userId }) =>
-    rankProfiles(await selectRankingProfiles(database, userId)),
-  );
+  app.get('/ranking', async ({ userId }) => rankProfiles(await loadRankingProfiles(userId)));
 
   app.delete('/friends/:userId', { schema: FRIEND_SCHEMA }, async ({ userId, params }, reply) => {
     await deleteFriendship(database, userId, params.userId);
