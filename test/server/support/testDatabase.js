@@ -63,9 +63,11 @@ export const dumpDatabase = async (database) => {
   return results.flatMap(({ rows }) => rows.flatMap(Object.values)).join('\n');
 };
 
-export const hasBlockedQuery = async (database) => {
+export const countBlockedQueries = async (database) => {
   const { rowCount } = await database.query(
     "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
   );
-  return rowCount > 0;
+  return rowCount;
 };
+
+export const hasBlockedQuery = async (database) => (await countBlockedQueries(database)) > 0;

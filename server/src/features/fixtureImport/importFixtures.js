@@ -18,7 +18,7 @@ const importSources = (database, sources, { coerceTypes, now = Date.now(), ...op
   const rowCount = sources.flat().length;
 
   return database.runTransaction(async (transaction) => {
-    const storedFixtures = await selectFixturesForUpdate(transaction);
+    const storedFixtures = await selectFixturesForUpdate(transaction, reports);
     const { summary, changes } = planImport({
       reports,
       rowCount,
