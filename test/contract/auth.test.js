@@ -32,9 +32,14 @@ for (const [serverName, startServer] of Object.entries(CONTRACT_SERVERS)) {
       });
     });
 
-    test('a code request is acknowledged, and an immediate second one refused', async (context) => {
+    test('a code request is acknowledged', async (context) => {
       const server = await startServer(context, []);
       assert.equal((await requestCode(server, EMAIL, 'ko')).outcome, '204');
+    });
+
+    test('an immediate second code request is refused', async (context) => {
+      const server = await startServer(context, []);
+      await requestCode(server, EMAIL, 'ko');
       assert.equal((await requestCode(server, EMAIL, 'ko')).outcome, '429 RATE_LIMITED');
     });
 

@@ -91,11 +91,16 @@ for (const [serverName, startServer] of Object.entries(CONTRACT_SERVERS)) {
       assert.equal((await fetchInvite(server, '0123abcd')).outcome, '404 INVITE_NOT_FOUND');
     });
 
-    test('creating and accepting both need a profile', async (context) => {
+    test('creating an invite needs a profile', async (context) => {
+      const server = await startServer(context, []);
+      const user = await signInUser(server, 'hana@example.com');
+      const { outcome } = await sendRequest(server, 'POST /invites', { user, body: {} });
+      assert.equal(outcome, '409 PROFILE_REQUIRED');
+    });
+
+    test('accepting an invite needs a profile', async (context) => {
       const { server, inviteToken } = await startServerWithInvite(context);
       const user = await signInUser(server, 'hana@example.com');
-      const creation = await sendRequest(server, 'POST /invites', { user, body: {} });
-      assert.equal(creation.outcome, '409 PROFILE_REQUIRED');
       assert.equal((await acceptInvite(server, user, inviteToken)).outcome, '409 PROFILE_REQUIRED');
     });
   });

@@ -51,11 +51,17 @@ for (const [serverName, startServer] of Object.entries(CONTRACT_SERVERS)) {
       assert.deepEqual(await fetchRanks(server, user), ['1 Sol', 'null Ara']);
     });
 
-    test("DELETE /profile empties the user's ranking and hides them from a friend", async (context) => {
+    test("DELETE /profile empties the user's ranking", async (context) => {
       const server = await startServer(context, []);
       const { user, friend } = await createTwoFriends(server);
       assert.equal((await sendRequest(server, 'DELETE /profile', { user })).outcome, '204');
       assert.deepEqual(await fetchRanks(server, user), []);
+    });
+
+    test('DELETE /profile hides the user from a friend', async (context) => {
+      const server = await startServer(context, []);
+      const { user, friend } = await createTwoFriends(server);
+      await sendRequest(server, 'DELETE /profile', { user });
       assert.deepEqual(await fetchRanks(server, friend), ['1 Bomi']);
     });
 
