@@ -13,10 +13,14 @@ export const isNullOr = (predicate) => (value) => value === null || predicate(va
 
 export const isArrayOf = (predicate) => (value) => Array.isArray(value) && value.every(predicate);
 
-export const hasShape = (predicatesByField) => {
-  const fields = Object.keys(predicatesByField);
-  return (value) =>
-    typeof value === 'object' &&
-    value !== null &&
-    fields.every((field) => predicatesByField[field](value[field]));
+export const hasShape = (predicatesByField) => (value) => {
+  if (typeof value !== 'object' || value === null) {
+    return false;
+  }
+  for (const field in predicatesByField) {
+    if (!predicatesByField[field](value[field])) {
+      return false;
+    }
+  }
+  return true;
 };
