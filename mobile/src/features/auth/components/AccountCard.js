@@ -20,7 +20,7 @@ const AccountCard = () => {
       <AppText variant="heading">
         {account ? (account.nickname ?? t('auth.signedIn')) : t('auth.signIn')}
       </AppText>
-      <AppText variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+      <AppText variant="caption" color="textSecondary">
         {account?.email ?? t('auth.signInBenefit')}
       </AppText>
     </ProfileCard>

@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   rank: { minWidth: 24 },
   texts: { flex: 1, marginLeft: spacing.xs },
   nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
-  nickname: { flexShrink: 1 },
+  nickname: { maxWidth: '100%' },
 });
 
 export default RankingRow;
