@@ -53,7 +53,7 @@ for (const [serverName, startServer] of Object.entries(CONTRACT_SERVERS)) {
 
     test("DELETE /profile empties the user's ranking", async (context) => {
       const server = await startServer(context, []);
-      const { user, friend } = await createTwoFriends(server);
+      const { user } = await createTwoFriends(server);
       assert.equal((await sendRequest(server, 'DELETE /profile', { user })).outcome, '204');
       assert.deepEqual(await fetchRanks(server, user), []);
     });
