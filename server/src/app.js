@@ -18,9 +18,10 @@ import { attachSocketServer } from './features/live/attachSocketServer.js';
 import { registerLiveRoutes } from './features/live/liveRoutes.js';
 import { purgeExpiredRows } from './features/purge/purgeExpiredRows.js';
 import { registerRankingRoutes } from './features/ranking/rankingRoutes.js';
-import { registerTeamRoutes } from './features/team/teamRoutes.js';
+import { findTeamsResponse, registerTeamRoutes } from './features/team/teamRoutes.js';
 import { registerUsageRoutes } from './features/usage/usageRoutes.js';
 import { allowEmptyJsonBody } from './http/allowEmptyJsonBody.js';
+import { createServerFactory } from './http/createServerFactory.js';
 import { handleError, handleMalformedUrl, handleNotFound } from './http/errorHandlers.js';
 import { LOG_SERIALIZERS } from './http/logSerializers.js';
 import { registerRateLimit } from './http/rateLimit.js';
@@ -63,6 +64,9 @@ const scheduleBackgroundTasks = (app, { config, database }) => {
 /** Builds the Fastify application. It owns its services and closes them in `app.close()`. */
 export const buildApp = (config, { logStream } = {}) => {
   const app = Fastify({
+    serverFactory: createServerFactory(
+      (url) => services.fixtureCache.findResponse(url) ?? findTeamsResponse(url),
+    ),
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.trustedProxies ?? false,

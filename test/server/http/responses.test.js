@@ -25,7 +25,7 @@ for (const [acceptEncoding, expectedEncoding] of [
   });
 }
 
-for (const path of ['/fixtures?season=2026-27', '/fixtures', '/unknown']) {
+for (const path of ['/teams', '/fixtures?season=2026-27', '/fixtures', '/unknown']) {
   test(`GET ${path} has the security headers`, async (context) => {
     const { url } = await startTestServer(context, databaseUrl);
     assert.equal((await fetch(url + path)).headers.get('x-content-type-options'), 'nosniff');
@@ -37,6 +37,25 @@ test('a 304 has no Content-Type, which would replace the one that a client cache
   const etag = (await fetch(`${url}/teams`)).headers.get('etag');
   const response = await fetch(`${url}/teams`, { headers: { 'if-none-match': etag } });
   assert.deepEqual([response.status, response.headers.get('content-type')], [304, null]);
+});
+
+test('HEAD of a cached response has its Content-Length', async (context) => {
+  const { url } = await startTestServer(context, databaseUrl);
+  const response = await fetch(`${url}/seasons`, {
+    method: 'HEAD',
+    headers: { 'accept-encoding': 'identity' },
+  });
+  assert.equal(response.headers.get('content-length'), '2');
+});
+
+test('POST to the URL of a cached response is NOT_FOUND', async (context) => {
+  const { url } = await startTestServer(context, databaseUrl);
+  assert.equal((await fetch(`${url}/teams`, { method: 'POST' })).status, 404);
+});
+
+test("an idle connection is kept for 72 s, longer than a proxy's usual 60 s", async (context) => {
+  const { url } = await startTestServer(context, databaseUrl);
+  assert.equal((await fetch(`${url}/teams`)).headers.get('keep-alive'), 'timeout=72');
 });
 
 test('the refusal of a malformed URL does not repeat it', async (context) => {

@@ -1,9 +1,11 @@
-import { negotiateResponse, serializeResponse } from '../../http/serializedResponse.js';
+import { sendSerializedResponse, serializeResponse } from '../../http/serializedResponse.js';
 import { TEAMS } from './teams.js';
 
+const TEAMS_PATH = '/teams';
+const TEAMS_RESPONSE = serializeResponse(TEAMS);
+
+export const findTeamsResponse = (url) => (url === TEAMS_PATH ? TEAMS_RESPONSE : undefined);
+
 export const registerTeamRoutes = async (app) => {
-  const response = serializeResponse(TEAMS);
-  app.get('/teams', (request, reply) => {
-    reply.send(negotiateResponse(request, reply, response));
-  });
+  app.get(TEAMS_PATH, async (request, reply) => sendSerializedResponse(reply, TEAMS_RESPONSE));
 };
