@@ -22,7 +22,8 @@ CREATE TABLE sign_in_codes (
   created_at timestamptz NOT NULL DEFAULT now()
 );
 
-CREATE INDEX sign_in_codes_email_index ON sign_in_codes (email);
+-- Without id, stale statistics make the search for the last code scan the primary key.
+CREATE INDEX sign_in_codes_email_index ON sign_in_codes (email, id);
 
 CREATE TABLE sign_in_failures (
   id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
