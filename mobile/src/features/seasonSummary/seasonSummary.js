@@ -10,7 +10,7 @@ import { findStreaks } from '../stats/streaks';
 import { calculateSplit, calculateTotals } from '../stats/totals';
 
 /** `attendances` are one season's counted records, newest first. Returns null without any. */
-export const summarizeSeason = (attendances) => {
+const summarizeSeason = (attendances) => {
   if (attendances.length === 0) {
     return null;
   }
