@@ -1,6 +1,7 @@
 import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import DialogProvider from './src/components/DialogProvider';
 import SnackbarProvider from './src/components/SnackbarProvider';
 import RootNavigator from './src/navigation/RootNavigator';
 import StorageGate from './src/navigation/StorageGate';
@@ -14,9 +15,11 @@ const App = ({ runtime }) => (
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ThemeProvider>
             <SnackbarProvider>
-              <StorageGate loadStoredState={runtime.loadStoredState}>
-                <RootNavigator />
-              </StorageGate>
+              <DialogProvider>
+                <StorageGate loadStoredState={runtime.loadStoredState}>
+                  <RootNavigator />
+                </StorageGate>
+              </DialogProvider>
             </SnackbarProvider>
           </ThemeProvider>
         </SafeAreaProvider>

@@ -1,28 +1,38 @@
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Modal, Portal } from 'react-native-paper';
 import { radii, spacing } from '../theme/theme';
 import { useThemedStyles } from '../theme/ThemeContext';
 import AppText from './AppText';
 import Button from './Button';
+import { DialogContext } from './DialogContext';
 import { useAnnouncement } from './useAnnouncement';
 
 /** Confirms a destructive action. It is open while it is mounted. */
 const ConfirmDialog = ({ title, message, confirmLabel, cancelLabel, onConfirm, onCancel }) => {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const registerDialog = useContext(DialogContext);
   useAnnouncement(title);
+
+  useEffect(() => registerDialog(), [registerDialog]);
 
   // The dialog does not move for the keyboard, which would cover its buttons.
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
 
+  // Paper's Dialog wraps this Modal, but cannot translate the backdrop's label.
   return (
     <Portal>
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
-        <Dialog.Content style={styles.content}>
+      <Modal
+        visible
+        overlayAccessibilityLabel={t('common.close')}
+        onDismiss={onCancel}
+        contentContainerStyle={styles.dialog}
+      >
+        <View style={styles.content}>
           <AppText role="heading" variant="heading">
             {title}
           </AppText>
@@ -41,8 +51,8 @@ const ConfirmDialog = ({ title, message, confirmLabel, cancelLabel, onConfirm, o
               style={styles.action}
             />
           </View>
-        </Dialog.Content>
-      </Dialog>
+        </View>
+      </Modal>
     </Portal>
   );
 };
@@ -50,12 +60,13 @@ const ConfirmDialog = ({ title, message, confirmLabel, cancelLabel, onConfirm, o
 const createStyles = (colors) =>
   StyleSheet.create({
     dialog: {
+      marginHorizontal: spacing.xl,
       borderRadius: radii.hero,
       borderWidth: 1,
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
-    content: { gap: spacing.sm },
+    content: { gap: spacing.sm, padding: spacing.xl },
     actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.md },
     action: { flexGrow: 1 },
   });
