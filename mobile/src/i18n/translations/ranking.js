@@ -36,7 +36,7 @@ export const en = {
   conflict: {
     title: 'Updates to your totals are paused',
     message:
-      'Your account had more games than this phone when you signed in. Friends still see {{serverTotals}}; the tickets here add up to {{localTotals}}.',
+      'Your account had more games than this phone when you signed in.\nFriends still see {{serverTotals}}.\nThe tickets here add up to {{localTotals}}.',
     useLocal: "Use this phone's totals",
     confirmTitle: 'Replace {{serverTotals}} with {{localTotals}}?',
     confirmMessage: "From now on, friends see the totals of this phone's tickets.",
@@ -80,9 +80,9 @@ export const ko = {
   conflict: {
     title: '승패 업데이트를 멈춰 뒀어요',
     message:
-      '로그인할 때 계정의 경기 수가 이 휴대폰보다 많았어요. 친구에게는 계정 기록({{serverTotals}})이 보이고, 이 휴대폰 기록({{localTotals}})은 올리지 않았어요.',
+      '로그인할 때 계정의 경기 수가 이 휴대폰보다 많았어요.\n친구에게 보이는 기록: {{serverTotals}}\n이 휴대폰의 기록: {{localTotals}}',
     useLocal: '이 휴대폰 기록 쓰기',
-    confirmTitle: '승패를 바꿀까요? ({{serverTotals}} → {{localTotals}})',
+    confirmTitle: '{{serverTotals}}를 {{localTotals}}로 바꿀까요?',
     confirmMessage: '앞으로 친구에게는 이 휴대폰 티켓의 승패가 보여요.',
     replace: '바꾸기',
   },
