@@ -32,6 +32,9 @@ const createPlatformProject = (platform) => ({
 
 export default {
   testTimeout: 60_000,
+  maxWorkers: '100%',
+  // A worker's heap grows with each test file that loads React Native.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     { displayName: 'common', testMatch: ['<rootDir>/test/common/**/*.test.js'], transform },
     createPlatformProject('ios'),
