@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { getDefaultConfig } from '@react-native/metro-config';
 import { mergeConfig } from 'metro';
@@ -22,6 +23,8 @@ const reportEvent = (event) => {
 export const createMetroConfig = () =>
   mergeConfig(getDefaultConfig(MOBILE_DIRECTORY), {
     watchFolders: [ROOT_DIRECTORY],
+    // The default on two cores is 1, which transforms in this process and blocks the backend.
+    maxWorkers: availableParallelism(),
     reporter: { update: reportEvent },
     server: { unstable_serverRoot: ROOT_DIRECTORY },
     resolver: {
