@@ -34,6 +34,18 @@ export const createDatabase = async ({ serverUrl, name }) => {
   return databaseUrl.href;
 };
 
-/** Drops the database `name` if it exists, and ends its open connections. */
-export const dropDatabase = ({ serverUrl, name }) =>
-  executeStatement(serverUrl, `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`);
+/**
+ * Ends this role's connections to the database `name`, and drops it. `WITH (FORCE)` is not used,
+ * because PostgreSQL refuses it to a role other than a superuser while autovacuum is running.
+ */
+export const dropDatabase = async ({ serverUrl, name }) => {
+  const identifier = pg.escapeIdentifier(name);
+  await executeStatement(serverUrl, `ALTER DATABASE ${identifier} ALLOW_CONNECTIONS false`);
+  await executeStatement(
+    serverUrl,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = $1 AND usename = current_user`,
+    [name],
+  );
+  await executeStatement(serverUrl, `DROP DATABASE ${identifier}`);
+};
