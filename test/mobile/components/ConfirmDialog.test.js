@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { launchApp } from '../support/renderApp';
+import { buildFixture, buildStoredAttendance } from '../support/testData';
 import { launchTicket } from '../support/ticketActions';
-import { pressButton } from '../support/userActions';
+import { openTicket, pressButton } from '../support/userActions';
 
 test('an open dialog hides the screen behind it from screen readers', async () => {
   await launchTicket();
@@ -19,11 +21,23 @@ test('closing a dialog exposes the screen to screen readers again', async () => 
   expect(screen.getByRole('button', { name: 'Decorate' })).toBeOnTheScreen();
 });
 
-test('the backdrop, labelled with the translation of Close, cancels a dialog', async () => {
+test('pressing the backdrop closes a dialog', async () => {
   await launchTicket();
   await pressButton('Delete');
 
   await pressButton('Close');
 
   expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
+});
+
+test('the backdrop has a Korean label in the Korean app', async () => {
+  await launchApp({
+    settings: { language: 'ko' },
+    attendances: [buildStoredAttendance(buildFixture())],
+  });
+  await openTicket(/12월 31일/);
+
+  await pressButton('삭제');
+
+  expect(screen.getByRole('button', { name: '닫기' })).toBeOnTheScreen();
 });
